@@ -1,0 +1,29 @@
+import type { PropsWithChildren } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+interface ScreenProps extends PropsWithChildren {
+  testID: string;
+  /** The tab bar already covers the bottom inset. */
+  hasTabBar?: boolean;
+}
+
+/** The root of a screen: the page colour, the safe area and a centred column on tablets. */
+export function Screen({ testID, hasTabBar = false, children }: ScreenProps) {
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      testID={testID}
+      role="main"
+      className="flex-1 bg-page"
+      style={{
+        paddingTop: insets.top,
+        paddingRight: insets.right,
+        paddingBottom: hasTabBar ? 0 : insets.bottom,
+        paddingLeft: insets.left,
+      }}
+    >
+      <View className="w-full max-w-content flex-1 self-center">{children}</View>
+    </View>
+  );
+}
