@@ -1,0 +1,129 @@
+import type { Point } from "@/vision/types";
+
+import { getEdgeStrength, sampleCrossSection } from "./crossSection";
+import { fitLine, getDistance, getOffset, getPosition, joinPoints, type Line } from "./geometry";
+import type { Color, Raster } from "./raster";
+import { type Channel, traceEdges } from "./traceEdges";
+
+/** A straight or gently bowed edge, and the traced points that it was fitted to. */
+export interface EdgeLine {
+  line: Line;
+  points: Point[];
+  /** The traced length, weighted by how much it looks like a page's edge. */
+  weight: number;
+}
+
+const MIN_SEGMENT_POINT_COUNT = 5;
+const MAX_SEGMENT_COUNT = 160;
+const MIN_CENTER_DISTANCE = 6;
+const MAX_LINES_PER_DIRECTION = 7;
+
+const LUMINANCE: Channel = { red: 0.25, green: 0.4, blue: 0.35, minContrast: 0.008 };
+
+/** Blue against red, balanced so that paper, its shadows and black ink are all zero. */
+function createChromaChannel(paper: Color): Channel {
+  const balance = Math.exp(paper.warmth / 2);
+  return { red: -1 / balance, green: 0, blue: balance, minContrast: 0.014 };
+}
+
+/** Splits a trace at its sharpest bend until every part is nearly straight. */
+function splitTrace(points: Point[]): Point[][] {
+  if (points.length < MIN_SEGMENT_POINT_COUNT) return [];
+  const last = points[points.length - 1];
+  const chord = joinPoints(points[0], last);
+  let maxDeviation = 0;
+  let splitIndex = 0;
+  for (let index = 1; index < points.length - 1; index++) {
+    const deviation = Math.abs(getOffset(chord, points[index]));
+    if (deviation > maxDeviation) {
+      maxDeviation = deviation;
+      splitIndex = index;
+    }
+  }
+  if (maxDeviation <= 0.5 + 0.025 * getDistance(points[0], last)) return [points];
+  return [...splitTrace(points.slice(0, splitIndex + 1)), ...splitTrace(points.slice(splitIndex))];
+}
+
+function createSegment(frame: Raster, paper: Color, points: Point[]): EdgeLine {
+  const line = fitLine(points);
+  const sampleCount = points.length < 12 ? 1 : 3;
+  let strength = 0;
+  for (let index = 0; index < sampleCount; index++) {
+    const point = points[Math.floor(((index + 0.5) / sampleCount) * points.length)];
+    strength += getEdgeStrength(sampleCrossSection(frame, paper, line, point)) / sampleCount;
+  }
+  return {
+    line,
+    points,
+    weight: strength * (getDistance(points[0], points[points.length - 1]) - 8),
+  };
+}
+
+function isCollinear(edge: EdgeLine, segment: EdgeLine): boolean {
+  const { line } = edge;
+  if (line.normalX * segment.line.normalX + line.normalY * segment.line.normalY < 0.99)
+    return false;
+  const first = segment.points[0];
+  const last = segment.points[segment.points.length - 1];
+  const center = getPosition(line, edge.points[edge.points.length >> 1]);
+  return [first, last].every(
+    (point) =>
+      Math.abs(getOffset(line, point)) < 0.6 + 0.012 * Math.abs(getPosition(line, point) - center),
+  );
+}
+
+/** Joins the parts of an edge that a thumb, a shadow or a patch of equal colour interrupts. */
+function mergeSegments(segments: EdgeLine[]): EdgeLine[] {
+  const merged = new Set<EdgeLine>();
+  const edges: EdgeLine[] = [];
+  for (let seedIndex = 0; seedIndex < segments.length; seedIndex++) {
+    let edge = segments[seedIndex];
+    if (merged.has(edge)) continue;
+    const axis = edge.line;
+    const getBin = (point: Point) => Math.floor(getPosition(axis, point) / 4);
+    const bins = new Set(edge.points.map(getBin));
+    for (let index = seedIndex + 1; index < segments.length; index++) {
+      const segment = segments[index];
+      if (!isCollinear(edge, segment)) continue;
+      merged.add(segment);
+      const added = segment.points.filter((point) => !bins.has(getBin(point)));
+      if (added.length === 0) continue;
+      added.forEach((point) => bins.add(getBin(point)));
+      const points = edge.points.concat(added);
+      edge = {
+        line: fitLine(points),
+        points,
+        weight: edge.weight + (segment.weight * added.length) / segment.points.length,
+      };
+    }
+    edges.push(edge);
+  }
+  return edges;
+}
+
+/** Keeps the best few lines that face each way, so that ruled lines cannot crowd out a faint side. */
+function selectEdges(edges: EdgeLine[]): EdgeLine[] {
+  const getPriority = (edge: EdgeLine) => edge.weight * (edge.line.distance + 40);
+  const selected: EdgeLine[] = [];
+  for (const edge of edges.sort((a, b) => getPriority(b) - getPriority(a))) {
+    if (edge.weight < 3) continue;
+    const { normalX, normalY } = edge.line;
+    const rivals = selected.filter(
+      ({ line }) => line.normalX * normalX + line.normalY * normalY > 0.8,
+    );
+    if (rivals.length < MAX_LINES_PER_DIRECTION) selected.push(edge);
+  }
+  return selected;
+}
+
+/** Finds the lines that could be sides of the page. */
+export function findEdgeLines(frame: Raster, paper: Color): EdgeLine[] {
+  const segments = [LUMINANCE, createChromaChannel(paper)]
+    .flatMap((channel) => traceEdges(frame, channel))
+    .flatMap(splitTrace)
+    .map((points) => createSegment(frame, paper, points))
+    .filter(({ line }) => line.distance >= MIN_CENTER_DISTANCE)
+    .sort((a, b) => b.weight - a.weight)
+    .slice(0, MAX_SEGMENT_COUNT);
+  return selectEdges(mergeSegments(segments));
+}

@@ -1,0 +1,96 @@
+import type { Quad } from "@/vision/types";
+
+import { getPosition, intersectLines, intersectSides } from "./geometry";
+import type { Raster } from "./raster";
+import { getStationIndex, type SideCandidate } from "./sideCandidates";
+
+export interface QuadProposal {
+  /** Clockwise. */
+  sides: SideCandidate[];
+  corners: Quad;
+  support: number;
+}
+
+/** Where one candidate ends and the next one clockwise starts. */
+interface Corner {
+  nextIndex: number;
+  endStation: number;
+  nextStartStation: number;
+}
+
+const MIN_CORNER_SINE = 0.68;
+const MAX_CORNER_OVERHANG = 48;
+const MIN_SIDE_STATIONS = 9;
+
+function findCorners(
+  frame: Raster,
+  candidates: SideCandidate[],
+  { line }: SideCandidate,
+): Corner[] {
+  const corners: Corner[] = [];
+  candidates.forEach(({ line: next }, nextIndex) => {
+    if (line.normalX * next.normalY - line.normalY * next.normalX < MIN_CORNER_SINE) return;
+    const point = intersectLines(line, next);
+    const overhang = Math.max(
+      Math.abs(point.x) - frame.halfWidth,
+      Math.abs(point.y) - frame.halfHeight,
+    );
+    if (overhang > MAX_CORNER_OVERHANG) return;
+    corners.push({
+      nextIndex,
+      endStation: getStationIndex(getPosition(line, point)),
+      nextStartStation: getStationIndex(getPosition(next, point)),
+    });
+  });
+  return corners;
+}
+
+function getSideSupport({ cumulativeSupport }: SideCandidate, start: Corner, end: Corner): number {
+  if (end.endStation - start.nextStartStation < MIN_SIDE_STATIONS) return -Infinity;
+  const total = cumulativeSupport[end.endStation] - cumulativeSupport[start.nextStartStation + 1];
+  const mean = total / (end.endStation - start.nextStartStation - 1);
+  return mean < -0.25 ? -Infinity : mean + total / 60;
+}
+
+/** The `maxCount` quadrilaterals around the photo's centre with the most edge along their sides. */
+export function proposeQuads(
+  frame: Raster,
+  candidates: SideCandidate[],
+  maxCount: number,
+): QuadProposal[] {
+  const cornersFrom = candidates.map((candidate) => findCorners(frame, candidates, candidate));
+  const found: { sides: SideCandidate[]; support: number }[] = [];
+  candidates.forEach((first, firstIndex) => {
+    const closingCorners = cornersFrom.map((corners) =>
+      corners.find(({ nextIndex }) => nextIndex === firstIndex),
+    );
+    for (const a of cornersFrom[firstIndex]) {
+      if (a.nextIndex < firstIndex) continue;
+      const second = candidates[a.nextIndex];
+      for (const b of cornersFrom[a.nextIndex]) {
+        const secondSupport = getSideSupport(second, a, b);
+        if (b.nextIndex < firstIndex || secondSupport === -Infinity) continue;
+        const third = candidates[b.nextIndex];
+        for (const c of cornersFrom[b.nextIndex]) {
+          const d = closingCorners[c.nextIndex];
+          if (!d || c.nextIndex < firstIndex) continue;
+          const fourth = candidates[c.nextIndex];
+          const support =
+            secondSupport +
+            getSideSupport(third, b, c) +
+            getSideSupport(fourth, c, d) +
+            getSideSupport(first, d, a);
+          if (support > 0) found.push({ sides: [first, second, third, fourth], support });
+        }
+      }
+    }
+  });
+  return found
+    .sort((a, b) => b.support - a.support)
+    .slice(0, maxCount)
+    .map(({ sides, support }) => ({
+      sides,
+      support,
+      corners: intersectSides(sides.map(({ line }) => line)),
+    }));
+}
