@@ -1,0 +1,13 @@
+import type { Point } from "@/vision/types";
+
+/** A QR code that the live scanner read. */
+export interface LiveCode {
+  text: string;
+  /** Fractions of the still's width and height. Their order differs between platforms. */
+  corners: Point[];
+}
+
+export interface StillSource {
+  /** Resolves to a JPEG oriented like the preview. Calls must not overlap: iOS rejects them. */
+  takeStill(): Promise<Uint8Array>;
+}
