@@ -7,6 +7,11 @@ export interface Point {
   y: number;
 }
 
+export interface Size {
+  width: number;
+  height: number;
+}
+
 /** Clockwise. Once the page's orientation is known, the first point is its top-left corner. */
 export type Quad = [Point, Point, Point, Point];
 
@@ -16,6 +21,13 @@ export type Quad = [Point, Point, Point, Point];
  */
 export interface PageGeometry {
   corners: Quad;
+  /** Width / height of the stored page. The default is A4, in the orientation of `corners`. */
+  aspectRatio?: number;
+  /**
+   * How far each side of the stored page lies outside the straight line from `corners[i]` to the
+   * next corner, as a fraction of the page. Each side has at least two evenly spaced samples.
+   */
+  sideOffsets?: number[][];
 }
 
 export interface FooterReading {
@@ -53,6 +65,11 @@ export interface GrayImage {
   data: Uint8Array;
   width: number;
   height: number;
+}
+
+/** 8-bit RGBA in row-major order. */
+export interface RgbaImage extends Size {
+  data: Uint8Array;
 }
 
 /** A grayscale JPEG at quality 0.8, 2000 px on the long side, and its thumbnail. */

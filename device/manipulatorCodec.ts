@@ -1,0 +1,57 @@
+import { ImageFormat, Skia } from "@shopify/react-native-skia";
+import { ImageManipulator, type ImageRef, SaveFormat } from "expo-image-manipulator";
+
+import type { ImageCodec } from "@/vision/codec";
+import { decodeImage } from "@/vision/skia/images";
+import type { Size } from "@/vision/types";
+
+/** For a JPEG that only carries pixels between Skia and the manipulator. PNG is much slower. */
+const TRANSFER_QUALITY = 0.98;
+
+/** expo-image-manipulator reads and writes only URIs, so bytes pass through temporary files. */
+export interface CodecFiles {
+  /** Returns the URI of a new file. */
+  writeFile(bytes: Uint8Array): string;
+  readFile(uri: string): Promise<Uint8Array>;
+  deleteFile(uri: string): void;
+  releaseImage(image: ImageRef): void;
+}
+
+export function createManipulatorCodec(files: CodecFiles): ImageCodec {
+  async function saveJpeg(sourceUri: string, quality: number, size?: Size): Promise<string> {
+    const context = ImageManipulator.manipulate(sourceUri);
+    let image: ImageRef | undefined;
+    try {
+      if (size) context.resize({ width: size.width, height: size.height });
+      image = await context.renderAsync();
+      const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
+      return uri;
+    } finally {
+      if (image) files.releaseImage(image);
+      context.release();
+    }
+  }
+
+  async function transcodeImage(bytes: Uint8Array, quality: number, size?: Size) {
+    const sourceUri = files.writeFile(bytes);
+    let resultUri: string | undefined;
+    try {
+      resultUri = await saveJpeg(sourceUri, quality, size);
+      return await files.readFile(resultUri);
+    } finally {
+      files.deleteFile(sourceUri);
+      if (resultUri) files.deleteFile(resultUri);
+    }
+  }
+
+  return {
+    async decodePhoto(photo, size) {
+      if (size.width === photo.width) return decodeImage(Skia, photo.bytes);
+      return decodeImage(Skia, await transcodeImage(photo.bytes, TRANSFER_QUALITY, size));
+    },
+
+    async encodeJpeg(image, quality) {
+      return transcodeImage(image.encodeToBytes(ImageFormat.JPEG, 100 * TRANSFER_QUALITY), quality);
+    },
+  };
+}

@@ -1,0 +1,90 @@
+import type { SkImage } from "@shopify/react-native-skia";
+
+import type { ImageCodec } from "./codec";
+import { inspectPhoto } from "./inspectPhoto";
+import { limitSize } from "./math";
+import { resolveGeometry } from "./pageGeometry";
+import { createPageOverview } from "./pageOverview";
+import { loadPhotoImages, type PhotoImages } from "./photoImages";
+import { readPage, readPreview } from "./readPage";
+import { renderCleanPage } from "./renderPage";
+import { runInScope, type SkiaApi } from "./skia/api";
+import { getImageSize, rotateImage, scaleImage } from "./skia/images";
+import { createPageSampler } from "./skia/sampler";
+import type { EncodedPage, PageGeometry, PageReader, Photo } from "./types";
+
+const JPEG_QUALITY = 0.8;
+const THUMBNAIL_LONG_SIDE = 400;
+
+/** Takes ownership of `page`. */
+async function encodePage(skia: SkiaApi, codec: ImageCodec, page: SkImage): Promise<EncodedPage> {
+  let thumbnailImage: SkImage | undefined;
+  try {
+    const size = getImageSize(page);
+    thumbnailImage = scaleImage(skia, page, limitSize(size, THUMBNAIL_LONG_SIDE));
+    const [jpeg, thumbnail] = await Promise.all([
+      codec.encodeJpeg(page, JPEG_QUALITY),
+      codec.encodeJpeg(thumbnailImage, JPEG_QUALITY),
+    ]);
+    return { jpeg, thumbnail, ...size };
+  } finally {
+    thumbnailImage?.dispose();
+    page.dispose();
+  }
+}
+
+async function renderPage(images: PhotoImages, codec: ImageCodec, geometry: PageGeometry) {
+  const { skia, reduced, photoSize } = images;
+  const overview = createPageOverview(
+    createPageSampler(skia, reduced, photoSize),
+    resolveGeometry(geometry, photoSize),
+  );
+  const page = await renderCleanPage(skia, await images.loadFull(), photoSize, overview);
+  return encodePage(skia, codec, page);
+}
+
+function createPhoto(bytes: Uint8Array, images: PhotoImages, codec: ImageCodec): Photo {
+  let isDisposed = false;
+  let operationCount = 0;
+
+  /** Defers disposal until `operation` ends: sign-out can dispose a photo during its render. */
+  async function runOperation<T>(operation: () => T | Promise<T>): Promise<T> {
+    if (isDisposed) throw new Error("The photo is already disposed");
+    operationCount++;
+    try {
+      return await operation();
+    } finally {
+      operationCount--;
+      if (isDisposed && operationCount === 0) images.dispose();
+    }
+  }
+
+  return {
+    bytes,
+    ...images.photoSize,
+    readPreview: () => runOperation(() => readPreview(images)),
+    readPage: () => runOperation(() => readPage(images)),
+    renderPage: (geometry) => runOperation(() => renderPage(images, codec, geometry)),
+    dispose() {
+      if (!isDisposed && operationCount === 0) images.dispose();
+      isDisposed = true;
+    },
+  };
+}
+
+/** One pipeline for the phone, the browser and Node. */
+export function createPageReader(skia: SkiaApi, codec: ImageCodec): PageReader {
+  return {
+    async openPhoto(bytes) {
+      const images = await loadPhotoImages(skia, codec, inspectPhoto(skia, bytes));
+      return createPhoto(bytes, images, codec);
+    },
+
+    async rotatePage(jpeg, quarterTurns) {
+      const source = inspectPhoto(skia, jpeg);
+      const page = await codec.decodePhoto(source, source);
+      const rotated = runInScope((track) => rotateImage(skia, track(page), quarterTurns));
+      return encodePage(skia, codec, rotated);
+    },
+  };
+}
