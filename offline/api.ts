@@ -7,6 +7,7 @@ import type {
   PageUpload,
   Receipt,
 } from "@/contract/pages";
+import type { Refusal } from "@/contract/refusals";
 import type { RemoteSession, SessionList } from "@/contract/sessions";
 
 export interface RequestContext {
@@ -77,4 +78,10 @@ export class ApiError extends Error {
   ) {
     super(message);
   }
+}
+
+export function createRefusalError(status: number, { code, message }: Refusal): ApiError {
+  if (status === 401) return new ApiError("unauthenticated", message, code);
+  const isTransient = status === 408 || status === 429 || status >= 500;
+  return new ApiError(isTransient ? "transient" : "refused", message, code);
 }

@@ -1,0 +1,123 @@
+import { LOW_STORAGE_BYTES, RESERVED_STORAGE_BYTES } from "@/rules/retention";
+
+import { ApiError, type RequestContext } from "./api";
+import { ignoreError, type Mutex, startAbortableTimer } from "./async";
+import type { DeviceStatusStore } from "./deviceStatus";
+import { AccountModel } from "./model/accountModel";
+import type { OfflinePorts } from "./ports";
+import { AccountRepository } from "./storage/accountRepository";
+import type { Database } from "./storage/database";
+import type { RowChanges } from "./storage/rows";
+import type { StorageCleaner } from "./storage/storageCleaner";
+import { OperationError } from "./types";
+
+/** What the accounts of one phone share. */
+export interface DeviceContext {
+  ports: OfflinePorts;
+  database: Database;
+  /** Held from reading the state that a change depends on until that change is committed. */
+  writeLock: Mutex;
+  cleaner: StorageCleaner;
+  status: DeviceStatusStore;
+}
+
+export interface NewFile {
+  path: string;
+  bytes: Uint8Array;
+}
+
+export interface Changes extends RowChanges {
+  newFiles?: NewFile[];
+  deletedPaths?: string[];
+}
+
+/** What the services of one signed-in account share. */
+export class AccountContext {
+  readonly ports: OfflinePorts;
+  readonly writeLock: Mutex;
+  readonly repository: AccountRepository;
+  readonly model: AccountModel;
+
+  constructor(
+    readonly device: DeviceContext,
+    ownerUserId: string,
+    private readonly token: string,
+    /** Aborted at sign-out. */
+    readonly signal: AbortSignal,
+    private readonly onUnauthenticated: () => void,
+  ) {
+    this.ports = device.ports;
+    this.writeLock = device.writeLock;
+    this.repository = new AccountRepository(device.database, ownerUserId);
+    this.model = new AccountModel(device.ports.clock);
+  }
+
+  /** Starts a timer that sign-out cancels. */
+  startTimer(callback: () => void, delayMs: number): () => void {
+    return startAbortableTimer(this.ports.clock, this.signal, callback, delayMs);
+  }
+
+  /** Resolves after `delayMs`, or at sign-out if that comes first. */
+  waitForDelay(delayMs: number): Promise<void> {
+    if (this.signal.aborted) return Promise.resolve();
+    return new Promise((resolve) => {
+      const finishWait = () => {
+        this.signal.removeEventListener("abort", finishWait);
+        resolve();
+      };
+      this.signal.addEventListener("abort", finishWait);
+      this.startTimer(finishWait, delayMs);
+    });
+  }
+
+  /** Sends a request as this account. A 401 ends the account's sign-in. */
+  async sendRequest<Result>(send: (request: RequestContext) => Promise<Result>): Promise<Result> {
+    if (this.signal.aborted) throw new ApiError("network", "The account is signed out");
+    try {
+      return await send({ token: this.token, signal: this.signal });
+    } catch (error) {
+      if (error instanceof ApiError && error.kind === "unauthenticated") this.onUnauthenticated();
+      throw error;
+    }
+  }
+
+  /**
+   * Writes the files, then commits the rows in one transaction, and only then shows the result.
+   * Rejects with an `OperationError`, having changed nothing. Needs the write lock.
+   */
+  async commitChanges({ newFiles = [], deletedPaths = [], ...rows }: Changes): Promise<void> {
+    try {
+      for (const { path, bytes } of newFiles) await this.ports.files.writeFile(path, bytes);
+      await this.repository.saveChanges(rows);
+    } catch (cause) {
+      const error = await this.createStorageError(cause);
+      await this.deleteFiles(newFiles.map((file) => file.path));
+      throw error;
+    }
+    this.model.applyChanges(rows);
+    this.model.publishState();
+    await this.deleteFiles(deletedPaths);
+  }
+
+  /** Updates `isStorageLow`, after giving up original photos if that helps. Needs the write lock. */
+  async checkFreeBytes(): Promise<number> {
+    let freeBytes = await this.ports.files.getFreeBytes();
+    if (freeBytes < LOW_STORAGE_BYTES) {
+      await this.device.cleaner.evictPhotos().catch(ignoreError);
+      freeBytes = await this.ports.files.getFreeBytes();
+    }
+    this.model.publishState({ isStorageLow: freeBytes < LOW_STORAGE_BYTES });
+    return freeBytes;
+  }
+
+  async createStorageError(cause: unknown): Promise<OperationError> {
+    const freeBytes = await this.ports.files.getFreeBytes().catch(() => Infinity);
+    const reason = freeBytes < RESERVED_STORAGE_BYTES ? "storage_full" : "storage_failed";
+    return new OperationError(reason, `A write failed with ${freeBytes} bytes free`, { cause });
+  }
+
+  /** A file that cannot be deleted now is left to the orphan sweep. */
+  private async deleteFiles(paths: string[]): Promise<void> {
+    for (const path of paths) await this.ports.files.deleteFile(path).catch(ignoreError);
+  }
+}

@@ -1,0 +1,153 @@
+import type { AccountContext } from "@/offline/accountContext";
+import { ignoreError, Mutex } from "@/offline/async";
+import type { LocalPage } from "@/offline/model/localPage";
+import { type AcceptedShotRow, isAcceptedShot } from "@/offline/storage/rows";
+import { OperationError } from "@/offline/types";
+import { type EncodedPage, type Photo, UnreadablePhotoError } from "@/vision/types";
+
+import { hashImage, mergeChanges, planCapture, planDiscard } from "./captureChanges";
+
+/** Rendering blocks the JavaScript thread, so the verdict is given time to be drawn first. */
+const RENDER_DELAY_MS = 50;
+const RETRY_DELAY_MS = 30_000;
+/** A decoded 12 MP photo holds 48 MB. Shots beyond this count are decoded again from disk. */
+const MAX_OPEN_PHOTOS = 1;
+
+/** Turns accepted shots into captures, one at a time. A shot stays on disk until that succeeds. */
+export class PageRenderer {
+  private readonly mutex = new Mutex();
+  private readonly renders = new Map<string, Promise<void>>();
+  private readonly openPhotos = new Map<string, Photo>();
+  private cancelRetry: (() => void) | null = null;
+
+  constructor(private readonly context: AccountContext) {}
+
+  /** Takes ownership of `photo`, the shot's decoded image, if the caller still has it. */
+  scheduleRender(shotId: string, photo?: Photo): void {
+    const canKeepOpen = this.openPhotos.size < MAX_OPEN_PHOTOS && !this.context.signal.aborted;
+    if (photo && canKeepOpen) this.openPhotos.set(shotId, photo);
+    else photo?.dispose();
+    this.renderShot(shotId).catch(ignoreError);
+  }
+
+  /** Resolves once the page is a capture, and at once if `pageId` is not an accepted shot. */
+  renderShot(pageId: string): Promise<void> {
+    if (!this.findAcceptedShot(pageId)) return Promise.resolve();
+    let render = this.renders.get(pageId);
+    if (!render) {
+      render = this.mutex.runExclusive(() => this.attemptRender(pageId));
+      this.renders.set(pageId, render);
+    }
+    return render;
+  }
+
+  /** Never rejects: a failure is shown on the page and retried. */
+  async renderAllShots(): Promise<void> {
+    const shotIds = [...this.context.model.shots.keys()];
+    await Promise.all(shotIds.map((id) => this.renderShot(id).catch(ignoreError)));
+  }
+
+  private findAcceptedShot(shotId: string): AcceptedShotRow | null {
+    const shot = this.context.model.shots.get(shotId);
+    return shot && isAcceptedShot(shot) && !this.context.signal.aborted ? shot : null;
+  }
+
+  private async attemptRender(shotId: string): Promise<void> {
+    try {
+      await this.context.waitForDelay(RENDER_DELAY_MS);
+      const shot = this.findAcceptedShot(shotId);
+      if (shot) await this.storePage(shot, await this.encodePage(shot));
+    } catch (error) {
+      await this.handleFailure(shotId, error);
+      throw error instanceof OperationError
+        ? error
+        : new OperationError("storage_failed", `Cannot render shot ${shotId}`, { cause: error });
+    } finally {
+      this.openPhotos.get(shotId)?.dispose();
+      this.openPhotos.delete(shotId);
+      this.renders.delete(shotId);
+    }
+  }
+
+  private async encodePage(shot: AcceptedShotRow): Promise<EncodedPage> {
+    const { files, pageReader } = this.context.ports;
+    const photo =
+      this.openPhotos.get(shot.id) ??
+      (await pageReader.openPhoto(await files.readFile(shot.photo.path)));
+    this.openPhotos.delete(shot.id);
+    try {
+      return await photo.renderPage(shot.geometry);
+    } finally {
+      photo.dispose();
+    }
+  }
+
+  private async storePage(shot: AcceptedShotRow, page: EncodedPage): Promise<void> {
+    const { context } = this;
+    const image = await hashImage(context, page);
+    const draft = {
+      ...shot.verdict.filing,
+      id: shot.id,
+      sessionId: shot.sessionId,
+      photo: shot.photo,
+      photoSha256: shot.facts.photoSha256,
+      isUncropped: shot.photo.corners === null,
+      capturedAt: shot.capturedAt,
+    };
+    await context.writeLock.runExclusive(async () => {
+      // The shot may have been undone while it was rendered.
+      if (!this.findAcceptedShot(shot.id)) return;
+      const discarded = this.findPageToDiscard(shot);
+      const supersedes = draft.supersedes.filter((id) => id !== discarded?.page.id);
+      await context.commitChanges(
+        mergeChanges([
+          { deletedShotIds: [shot.id] },
+          planCapture({ ...draft, supersedes }, image, shot),
+          discarded ? planDiscard(context.model, discarded) : {},
+        ]),
+      );
+      await context.device.cleaner.evictPhotos().catch(ignoreError);
+    });
+  }
+
+  /** Replace discards the old page only together with storing the new one, and only if unsent. */
+  private findPageToDiscard({ facts: { intent }, verdict }: AcceptedShotRow): LocalPage | null {
+    if (intent.kind !== "replace" || !verdict.filing.supersedes.includes(intent.pageId)) {
+      return null;
+    }
+    const replaced = this.context.model.findLocalPage(intent.pageId);
+    return replaced?.page.canReplace ? replaced : null;
+  }
+
+  private async handleFailure(shotId: string, error: unknown): Promise<void> {
+    const { context } = this;
+    if (error instanceof UnreadablePhotoError) {
+      await this.discardIfInactive(shotId).catch(ignoreError);
+    }
+    if (!this.findAcceptedShot(shotId)) return;
+
+    context.model.setRenderError(shotId, describeRenderFailure(error));
+    context.model.publishState();
+    this.cancelRetry?.();
+    this.cancelRetry = context.startTimer(() => void this.renderAllShots(), RETRY_DELAY_MS);
+  }
+
+  /** A corrupt photo can never be sent. Once its page is retaken, it no longer counts as unsent. */
+  private discardIfInactive(shotId: string): Promise<void> {
+    const { model, writeLock } = this.context;
+    return writeLock.runExclusive(async () => {
+      const localPage = model.findLocalPage(shotId);
+      if (localPage && model.getSession(localPage.page.sessionId).getInactiveIds().has(shotId)) {
+        await this.context.commitChanges(planDiscard(model, localPage));
+      }
+    });
+  }
+}
+
+/** Returns the text that the teacher sees on the page. */
+function describeRenderFailure(error: unknown): string {
+  if (error instanceof UnreadablePhotoError) return "The photo is damaged. Please retake the page";
+  return error instanceof OperationError && error.reason === "storage_full"
+    ? "This phone is full. The photo is safe: free some space to send it"
+    : "The page could not be prepared. Retry, or retake it";
+}

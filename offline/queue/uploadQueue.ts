@@ -1,0 +1,191 @@
+import type { AccountContext } from "@/offline/accountContext";
+import { ApiError } from "@/offline/api";
+import type { JobRow } from "@/offline/storage/rows";
+import { getRemainingDelayMs } from "@/rules/retry";
+
+import { markJobDone, markJobFailed, markJobWaiting } from "./jobStates";
+import { sendJob } from "./sendJob";
+
+const MAX_CONCURRENT_JOBS = 2;
+const STORAGE_RETRY_DELAY_MS = 5_000;
+/** Weight of the latest upload in the moving average behind the time estimate. */
+const RATE_SMOOTHING = 0.2;
+
+/** Delivers one account's jobs. The foreground and the background task share it. */
+export class UploadQueue {
+  private readonly runningJobs = new Map<string, Promise<void>>();
+  /** State transitions that are not committed yet. They survive a full disk by staying here. */
+  private readonly pendingUpdates = new Map<string, JobRow>();
+  private readonly retryTimers = new Map<string, () => void>();
+  private cancelStorageRetry: (() => void) | null = null;
+  private disconnectionCount = 0;
+
+  constructor(
+    private readonly context: AccountContext,
+    private readonly onRefusal: () => void,
+  ) {}
+
+  /** Recovers the jobs that a kill or a sign-out interrupted, and sends jobs as they are added. */
+  startQueue(): void {
+    const { model } = this.context;
+    for (const job of model.jobs.values()) {
+      if (job.state === "uploading") this.pendingUpdates.set(job.id, markJobWaiting(job));
+      else this.scheduleRetry(job);
+    }
+    model.store.subscribe((state, previous) => {
+      if (state.queue.jobs !== previous.queue.jobs && this.canStartJob()) void this.dispatchJobs();
+    });
+    void this.dispatchJobs();
+  }
+
+  handleDisconnection(): void {
+    this.disconnectionCount++;
+  }
+
+  /** Clears the backoff waits. Refused jobs and those that have used all attempts stay failed. */
+  handleReconnection(): Promise<void> {
+    return this.requeueFailedJobs((job) => job.nextTryAt !== null);
+  }
+
+  /** Timers do not run while the app is suspended, so the wall clock is consulted on return. */
+  requeueOverdueJobs(): Promise<void> {
+    const now = this.context.ports.clock.getWallTime();
+    return this.requeueFailedJobs((job) => job.nextTryAt !== null && job.nextTryAt <= now);
+  }
+
+  requeueFailedJobs(isSelected: (job: JobRow) => boolean): Promise<void> {
+    for (const job of this.context.model.listFailedJobs()) {
+      if (isSelected(job)) this.requestRequeue(job);
+    }
+    return this.dispatchJobs();
+  }
+
+  /** A manual retry, which starts a new series of attempts. */
+  retryJobs(jobIds: string[]): Promise<void> {
+    for (const id of jobIds) {
+      const job = this.context.model.jobs.get(id);
+      if (job?.state === "failed") this.requestRequeue({ ...job, attempts: 0 });
+    }
+    return this.dispatchJobs();
+  }
+
+  /** Resolves when no job is running or due. */
+  async drainJobs(): Promise<void> {
+    await this.requeueOverdueJobs();
+    while (this.runningJobs.size > 0) {
+      await Promise.race(this.runningJobs.values());
+      await this.dispatchJobs();
+    }
+    // Waits for the outcome of a job that ended during the last dispatch.
+    await this.dispatchJobs();
+  }
+
+  private requestRequeue(job: JobRow): void {
+    if (!this.pendingUpdates.has(job.id)) this.pendingUpdates.set(job.id, markJobWaiting(job));
+  }
+
+  private canStartJob(): boolean {
+    const { device, signal } = this.context;
+    return (
+      !signal.aborted &&
+      device.status.getState().isOnline === true &&
+      this.runningJobs.size < MAX_CONCURRENT_JOBS
+    );
+  }
+
+  /** Commits pending transitions, then claims jobs for the free slots. Never rejects. */
+  private async dispatchJobs(): Promise<void> {
+    const { context } = this;
+    try {
+      await context.writeLock.runExclusive(async () => {
+        if (context.signal.aborted) return;
+        await this.commitPendingUpdates();
+        while (this.canStartJob()) {
+          const job = await context.repository.claimNextJob();
+          if (!job) return;
+          this.runningJobs.set(job.id, this.runJob(job));
+          context.model.applyChanges({ jobs: [job] });
+          this.publishProgress(job.id, 0);
+        }
+      });
+    } catch {
+      this.cancelStorageRetry?.();
+      this.cancelStorageRetry = context.startTimer(
+        () => void this.dispatchJobs(),
+        STORAGE_RETRY_DELAY_MS,
+      );
+    }
+  }
+
+  private async commitPendingUpdates(): Promise<void> {
+    const jobs = [...this.pendingUpdates.values()];
+    if (jobs.length === 0) return;
+    await this.context.commitChanges({ jobs });
+    for (const job of jobs) {
+      this.pendingUpdates.delete(job.id);
+      this.scheduleRetry(job);
+    }
+    if (jobs.some((job) => job.refusalCode !== null)) this.onRefusal();
+  }
+
+  private async runJob(job: JobRow): Promise<void> {
+    const outcome = await this.attemptJob(job);
+    this.pendingUpdates.set(job.id, outcome);
+    this.runningJobs.delete(job.id);
+    this.publishProgress(job.id, null);
+    void this.dispatchJobs();
+  }
+
+  private async attemptJob(job: JobRow): Promise<JobRow> {
+    const { clock } = this.context.ports;
+    const startTime = clock.getMonotonicTime();
+    const disconnectionCountAtStart = this.disconnectionCount;
+    try {
+      const remoteKey = await sendJob(this.context, job, (fraction) => {
+        if (this.runningJobs.has(job.id)) this.publishProgress(job.id, fraction);
+      });
+      if (job.kind === "page") this.recordUploadDuration(clock.getMonotonicTime() - startTime);
+      return markJobDone(job, remoteKey, clock.getWallTime());
+    } catch (error) {
+      const kind = error instanceof ApiError ? error.kind : null;
+      const wasOffline =
+        this.disconnectionCount !== disconnectionCountAtStart ||
+        !this.context.device.status.getState().isOnline;
+      const isInterruption = kind === "unauthenticated" || (kind === "network" && wasOffline);
+      return isInterruption ? markJobWaiting(job) : markJobFailed(job, error, clock.getWallTime());
+    }
+  }
+
+  /** Replaces the job's timer. Timers are monotonic, so a clock change does not affect them. */
+  private scheduleRetry(job: JobRow): void {
+    this.retryTimers.get(job.id)?.();
+    this.retryTimers.delete(job.id);
+    if (job.nextTryAt === null) return;
+
+    const now = this.context.ports.clock.getWallTime();
+    const cancelTimer = this.context.startTimer(
+      () => {
+        this.requestRequeue(job);
+        void this.dispatchJobs();
+      },
+      getRemainingDelayMs(job.attempts, job.nextTryAt, now),
+    );
+    this.retryTimers.set(job.id, cancelTimer);
+  }
+
+  private recordUploadDuration(durationMs: number): void {
+    const { model } = this.context;
+    const sample = durationMs / 1000 / this.runningJobs.size;
+    const average = model.secondsPerPage ?? sample;
+    model.secondsPerPage = average + RATE_SMOOTHING * (sample - average);
+  }
+
+  /** A null `fraction` removes the job's entry. */
+  private publishProgress(jobId: string, fraction: number | null): void {
+    const { model } = this.context;
+    const uploadProgress = { ...model.store.getState().uploadProgress };
+    if (fraction === null) delete uploadProgress[jobId];
+    else uploadProgress[jobId] = fraction;
+    model.publishState({ uploadProgress });
+  }
+}

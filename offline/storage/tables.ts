@@ -1,0 +1,65 @@
+import { OwnedTable } from "./ownedTable";
+import type { CaptureRow, DownloadRow, JobRow, SessionRow, ShotRow } from "./rows";
+
+/** Maps the row types to the columns in `migrations.ts`, for one owner. */
+export function bindTables(ownerUserId: string) {
+  return {
+    sessions: new OwnedTable<SessionRow>(ownerUserId, "sessions", { id: "scalar", body: "json" }),
+    shots: new OwnedTable<ShotRow>(ownerUserId, "shots", {
+      id: "scalar",
+      sessionId: "scalar",
+      photo: "json",
+      geometry: "json",
+      facts: "json",
+      answers: "json",
+      verdict: "json",
+      studentName: "scalar",
+      className: "scalar",
+      capturedAt: "scalar",
+    }),
+    captures: new OwnedTable<CaptureRow>(ownerUserId, "captures", {
+      id: "scalar",
+      sessionId: "scalar",
+      studentId: "scalar",
+      pageNo: "scalar",
+      paperCodeRead: "scalar",
+      bookletId: "scalar",
+      flags: "json",
+      supersedes: "json",
+      localUri: "scalar",
+      thumbnailUri: "scalar",
+      width: "scalar",
+      height: "scalar",
+      byteCount: "scalar",
+      sha256: "scalar",
+      photo: "json",
+      photoSha256: "scalar",
+      isUncropped: "boolean",
+      capturedAt: "scalar",
+    }),
+    jobs: new OwnedTable<JobRow>(ownerUserId, "jobs", {
+      id: "scalar",
+      kind: "scalar",
+      sessionId: "scalar",
+      studentId: "scalar",
+      studentName: "scalar",
+      className: "scalar",
+      captureId: "scalar",
+      pageNo: "scalar",
+      absence: "json",
+      state: "scalar",
+      hasStarted: "boolean",
+      attempts: "scalar",
+      lastError: "scalar",
+      refusalCode: "scalar",
+      nextTryAt: "scalar",
+      remoteKey: "scalar",
+      doneAt: "scalar",
+    }),
+    downloads: new OwnedTable<DownloadRow>(ownerUserId, "downloads", {
+      id: "scalar",
+      byteCount: "scalar",
+      downloadedAt: "scalar",
+    }),
+  };
+}
