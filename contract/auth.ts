@@ -1,5 +1,8 @@
 import { z } from "zod";
 
+/** Where sign-in returns to in the released app. */
+export const APP_REDIRECT_URI = "sheaf://sign-in";
+
 /**
  * Query of `GET /auth/sign-in`. The page redirects to `redirect_uri` with `state` and either
  * `grant` or `error=account_not_recognised`.

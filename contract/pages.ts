@@ -4,6 +4,7 @@ import { PAGE_FLAGS } from "@/rules/flags";
 import { BOOKLET_ID_PATTERN, PAPER_CODE_PATTERN } from "@/rules/marker";
 
 export const MAX_PAGE_BYTES = 10 * 1024 * 1024;
+export const MAX_PAGE_PIXELS = 25_000_000;
 export const MAX_CAPTURE_IDS = 1000;
 
 const sha256Schema = z.string().regex(/^[0-9a-f]{64}$/);

@@ -25,5 +25,10 @@ export const REFUSALS = {
 export type RefusalCode = keyof typeof REFUSALS;
 
 /** `code` is an open string, so that an older app can show a refusal added by a newer server. */
-export const refusalSchema = z.object({ code: z.string(), message: z.string() });
+export const refusalSchema = z.object({
+  code: z.string(),
+  message: z.string(),
+  /** For developers: names the part or limit at fault. */
+  detail: z.string().optional(),
+});
 export type Refusal = z.infer<typeof refusalSchema>;

@@ -1,0 +1,122 @@
+import { renderDocument, renderLogo } from "@/server/web/document";
+import { type Html, html, type HtmlValue } from "@/server/web/html";
+import { SUBMIT_ONCE_SCRIPT_PATH } from "@/server/web/submitOnceScript";
+
+import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from "./signInCodes";
+
+export interface SignInForm {
+  /** GET shows the e-mail page; POST takes `email` and sends a code. */
+  emailUrl: string;
+  /** POST takes `email`, `challenge` and `code`. */
+  codeUrl: string;
+  /** Two lines, the second in the accent colour. */
+  headline: [string, string];
+  hiddenFields?: HtmlValue;
+}
+
+function renderSignInLayout(title: string, headline: [string, string], content: Html): Html {
+  return renderDocument({
+    title,
+    head: html`<script src="${SUBMIT_ONCE_SCRIPT_PATH}" defer></script>`,
+    body: html`<main class="sign-in">
+      ${renderLogo(72)}
+      <h1>${headline[0]} <strong>${headline[1]}</strong></h1>
+      ${content}
+    </main>`,
+  });
+}
+
+function renderError(message: string | undefined): HtmlValue {
+  return message && html`<p class="alert" id="error" role="alert">${message}</p>`;
+}
+
+function renderErrorAttributes(message: string | undefined): HtmlValue {
+  return message && html`aria-invalid="true" aria-describedby="error"`;
+}
+
+export function renderEmailPage(
+  form: SignInForm,
+  { email, error }: { email?: string; error?: string } = {},
+): Html {
+  return renderSignInLayout(
+    "Sign in",
+    form.headline,
+    html`<form method="post" action="${form.emailUrl}">
+        ${form.hiddenFields} ${renderError(error)}
+        <label class="field">
+          School e-mail address
+          <input
+            class="input"
+            type="email"
+            name="email"
+            value="${email}"
+            maxlength="254"
+            autocomplete="off"
+            autocapitalize="none"
+            spellcheck="false"
+            enterkeyhint="send"
+            required
+            autofocus
+            ${renderErrorAttributes(error)}
+          />
+        </label>
+        <button class="button primary">Send code</button>
+      </form>
+      <p class="muted">
+        We will e-mail you a ${CODE_LENGTH}-digit code.<br />There is no password.
+      </p>`,
+  );
+}
+
+export function renderCodePage(
+  form: SignInForm,
+  { email, challenge, error }: { email: string; challenge: string; error?: string },
+): Html {
+  const sharedFields = html`${form.hiddenFields}<input
+      type="hidden"
+      name="email"
+      value="${email}"
+    />`;
+  return renderSignInLayout(
+    "Enter your code",
+    ["Check your e-mail.", "Enter your code."],
+    html`<p class="muted">
+        We sent it to <strong>${email}</strong>. It works for ${CODE_LIFETIME_MINUTES} minutes.
+      </p>
+      <form method="post" action="${form.codeUrl}">
+        ${sharedFields}
+        <input type="hidden" name="challenge" value="${challenge}" />
+        ${renderError(error)}
+        <label class="field">
+          ${CODE_LENGTH}-digit code
+          <input
+            class="input code-input"
+            name="code"
+            inputmode="numeric"
+            autocomplete="one-time-code"
+            enterkeyhint="go"
+            maxlength="20"
+            required
+            autofocus
+            ${renderErrorAttributes(error)}
+          />
+        </label>
+        <button class="button primary">Sign in</button>
+      </form>
+      <form method="post" action="${form.emailUrl}">
+        ${sharedFields}
+        <button class="button">Send a new code</button>
+        <a class="button text" href="${form.emailUrl}">Use a different address</a>
+      </form>`,
+  );
+}
+
+/** A dead end, from which the user returns to the app. */
+export function renderSignInProblem(message: string): Html {
+  return renderSignInLayout(
+    "Sign in",
+    ["We could not", "sign you in."],
+    html`${renderError(message)}
+      <p class="muted">Close this page, then start again from the Sheaf app.</p>`,
+  );
+}

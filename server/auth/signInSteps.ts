@@ -1,0 +1,96 @@
+import type { FastifyReply } from "fastify";
+import { z } from "zod";
+
+import type { Audience } from "@/server/db/tables";
+import { prepareErrorReply } from "@/server/http/errors";
+import type { ServerPorts } from "@/server/ports";
+import { UnavailableError } from "@/server/unavailableError";
+import { sendHtml } from "@/server/web/document";
+
+import { requestSignInCode, verifySignInCode } from "./signInCodes";
+import { renderCodePage, renderEmailPage, type SignInForm } from "./signInPages";
+import type { Account } from "./tokens";
+
+/** What differs between signing in to the app and to the office. */
+export interface SignInFlow {
+  ports: ServerPorts;
+  audience: Audience;
+  form: SignInForm;
+}
+
+const fieldSchema = z.string().max(500).catch("");
+const formBodySchema = z.object({ email: fieldSchema, challenge: fieldSchema, code: fieldSchema });
+
+function readFormBody(reply: FastifyReply) {
+  return formBodySchema.safeParse(reply.request.body).data ?? formBodySchema.parse({});
+}
+
+function describeRateLimit(retryAfterSeconds: number): string {
+  const minutes = Math.ceil(retryAfterSeconds / 60);
+  const formatter = new Intl.RelativeTimeFormat("en");
+  const wait =
+    minutes > 90
+      ? formatter.format(Math.ceil(minutes / 60), "hour")
+      : formatter.format(minutes, "minute");
+  return `Too many tries. Please try again ${wait}.`;
+}
+
+/** Handles a POST of the e-mail form: mails a code and shows the code page. */
+export async function submitEmailStep(
+  { ports, audience, form }: SignInFlow,
+  reply: FastifyReply,
+): Promise<FastifyReply> {
+  const { email } = readFormBody(reply);
+  const sendError = (statusCode: number, error: string) =>
+    sendHtml(reply, renderEmailPage(form, { email, error }), statusCode);
+
+  try {
+    const result = await requestSignInCode(ports, { email, audience, ip: reply.request.ip });
+    switch (result.outcome) {
+      case "sent":
+        return sendHtml(reply, renderCodePage(form, result));
+      case "invalid_email":
+        return sendError(400, "We cannot send mail to this address. Check it and try again.");
+      case "rate_limited":
+        reply.header("retry-after", result.retryAfterSeconds);
+        return sendError(429, describeRateLimit(result.retryAfterSeconds));
+    }
+  } catch (error) {
+    if (!(error instanceof UnavailableError)) throw error;
+    const { status } = prepareErrorReply(error, reply);
+    return sendError(status, "We could not send your code. Please try again shortly.");
+  }
+}
+
+/**
+ * Handles a POST of the code form. Once the code is proven, `onProven` sends the response; its
+ * `account` is null if the address has no account with the audience's role.
+ */
+export async function submitCodeStep(
+  { ports, audience, form }: SignInFlow,
+  reply: FastifyReply,
+  onProven: (account: Account | null) => Promise<FastifyReply>,
+): Promise<FastifyReply> {
+  const { email, challenge, code } = readFormBody(reply);
+  const result = await verifySignInCode(ports, { challenge, code, audience, ip: reply.request.ip });
+
+  switch (result.outcome) {
+    case "verified":
+      return onProven(result.account);
+    case "not_recognised":
+      return onProven(null);
+    case "wrong_code": {
+      const error = "That code is not right. Check the newest e-mail and try again.";
+      return sendHtml(reply, renderCodePage(form, { email, challenge, error }), 400);
+    }
+    case "expired": {
+      const error = "That code no longer works. Send yourself a new one.";
+      return sendHtml(reply, renderEmailPage(form, { email, error }), 400);
+    }
+    case "rate_limited": {
+      const error = describeRateLimit(result.retryAfterSeconds);
+      reply.header("retry-after", result.retryAfterSeconds);
+      return sendHtml(reply, renderCodePage(form, { email, challenge, error }), 429);
+    }
+  }
+}

@@ -1,0 +1,89 @@
+import type { PageMark } from "@/contract/pages";
+import type { RemoteSession } from "@/contract/sessions";
+import { deriveProgress } from "@/rules/status";
+import type { Database } from "@/server/db/tables";
+import { REMOTE_PAGE_COLUMNS, toRemotePage } from "@/server/pages/remotePage";
+import { type CaptureRow, deriveCaptureSets } from "@/server/pages/sessionCaptures";
+
+import type { SessionRoster } from "./sessionRosters";
+
+const CAPTURE_COLUMNS = [...REMOTE_PAGE_COLUMNS, "sessionId", "studentId", "supersedes"] as const;
+
+function buildRemoteSession(
+  roster: SessionRoster,
+  captures: readonly Pick<CaptureRow, (typeof CAPTURE_COLUMNS)[number]>[],
+  marks: readonly { captureId: string; mark: PageMark }[],
+): RemoteSession {
+  const { inactiveIds, checkedIds } = deriveCaptureSets(captures, marks);
+  const activeCaptures = captures.filter(({ id }) => !inactiveIds.has(id));
+  const capturesByStudent = groupBy(activeCaptures, "studentId");
+  const absenceMarksByStudent = groupBy(roster.absenceMarks, "studentId");
+
+  const students = roster.students.map((student) => {
+    const pages = (capturesByStudent.get(student.id) ?? []).map((capture) =>
+      toRemotePage(capture, checkedIds.has(capture.id)),
+    );
+    const absenceMarks = (absenceMarksByStudent.get(student.id) ?? []).map(
+      ({ id, knownCaptureIds, isWithdrawn }) => ({ id, knownCaptureIds, isWithdrawn }),
+    );
+    const currentMarks = absenceMarks.filter(({ isWithdrawn }) => !isWithdrawn);
+    const { status } = deriveProgress(roster.pageCount, pages, currentMarks);
+    return { ...student, status, pages, absenceMarks };
+  });
+
+  const { examId, title, paperCode, pageCount } = roster;
+  return {
+    id: roster.id,
+    dueAt: roster.dueAt.toISOString(),
+    updatedAt: roster.updatedAt.toISOString(),
+    isClosed: roster.closedAt !== null,
+    classGroup: { id: roster.classId, name: roster.className },
+    exam: { id: examId, title, paperCode, pageCount },
+    students,
+    inactiveCaptureIds: [...inactiveIds].sort(),
+    otherClasses: roster.otherClasses,
+  };
+}
+
+function groupBy<Row, Key extends keyof Row>(rows: readonly Row[], key: Key): Map<Row[Key], Row[]> {
+  const groups = new Map<Row[Key], Row[]>();
+  for (const row of rows) {
+    const group = groups.get(row[key]);
+    if (group) group.push(row);
+    else groups.set(row[key], [row]);
+  }
+  return groups;
+}
+
+/** Adds pages and statuses to `rosters` with two queries, however many sessions there are. */
+export async function loadRemoteSessions(
+  db: Database,
+  rosters: readonly SessionRoster[],
+): Promise<RemoteSession[]> {
+  if (rosters.length === 0) return [];
+
+  const sessionIds = rosters.map(({ id }) => id);
+  const captures = await db
+    .selectFrom("captures")
+    .select(CAPTURE_COLUMNS)
+    .where("sessionId", "in", sessionIds)
+    .orderBy("pageNo")
+    .orderBy("receivedAt")
+    .orderBy("id")
+    .execute();
+  const marks = await db
+    .selectFrom("pageMarks")
+    .select(["sessionId", "captureId", "mark"])
+    .where("sessionId", "in", sessionIds)
+    .execute();
+
+  const capturesBySession = groupBy(captures, "sessionId");
+  const marksBySession = groupBy(marks, "sessionId");
+  return rosters.map((roster) =>
+    buildRemoteSession(
+      roster,
+      capturesBySession.get(roster.id) ?? [],
+      marksBySession.get(roster.id) ?? [],
+    ),
+  );
+}
