@@ -1,3 +1,4 @@
+import type { Clock } from "@/offline/ports";
 import type { Point } from "@/vision/types";
 
 /** A QR code that the live scanner read. */
@@ -11,3 +12,11 @@ export interface StillSource {
   /** Resolves to a JPEG oriented like the preview. Calls must not overlap: iOS rejects them. */
   takeStill(): Promise<Uint8Array>;
 }
+
+/** The monotonic times between which a still was exposed. */
+export interface StillInterval {
+  requestedAt: number;
+  receivedAt: number;
+}
+
+export type CaptureClock = Pick<Clock, "getMonotonicTime" | "startTimer">;

@@ -152,7 +152,8 @@ function chooseSlot(
 
   const typedPageNo = findAnswer(answers, "set_page_no")?.pageNo;
   if (typedPageNo === undefined || !isInRange(typedPageNo, session.exam)) {
-    return { kind: "needs_page_no", suggestedPageNo: student.progress.missingPageNos[0] ?? null };
+    const suggestedPageNo = student.progress.missingPageNos.at(0) ?? null;
+    return { kind: "needs_page_no", studentId: student.id, suggestedPageNo };
   }
   return { pageNo: typedPageNo, flags: ["manual_page"], supersedes: [] };
 }

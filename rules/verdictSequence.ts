@@ -1,3 +1,4 @@
+import { findNextStudent } from "./nextStudent";
 import { isExtraSheet } from "./status";
 import type { VerdictPage, VerdictStudent } from "./verdictTypes";
 
@@ -68,4 +69,18 @@ export function mayContinuePreviousBooklet(
   const previousPages = listPagesInCaptureOrder(previous);
   const opensLikePrevious = previousPages.length > 1 && previousPages[0].pageNo === pageNo;
   return pageNo !== 1 && !opensLikePrevious;
+}
+
+/** Returns the likely owner of a booklet that opens on `pageNo` after that of `previousStudentId`. */
+export function suggestBookletOwner<Student extends VerdictStudent>(
+  students: readonly Student[],
+  options: { previousStudentId: string; currentStudentId: string; pageNo: number },
+): Student | null {
+  const { previousStudentId, currentStudentId, pageNo } = options;
+  const currentIndex = students.findIndex(({ id }) => id === currentStudentId);
+  // The search includes the current student, because Next student may have been tapped mid-shot.
+  const candidates = [...students.slice(currentIndex), ...students.slice(0, currentIndex)].filter(
+    ({ id, progress }) => id !== previousStudentId && progress.missingPageNos.includes(pageNo),
+  );
+  return findNextStudent(candidates, null);
 }

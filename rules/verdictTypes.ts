@@ -102,7 +102,7 @@ export type ShotWarning =
   | { kind: "out_of_range"; pageNo: number }
   | { kind: "poor_quality"; qualityFlags: QualityFlag[] }
   | { kind: "different_page"; pageNo: number; expectedPageNo: number }
-  | { kind: "needs_page_no"; suggestedPageNo: number | null }
+  | { kind: "needs_page_no"; studentId: string; suggestedPageNo: number | null }
   /** `candidateIds` are student ids, the most likely first. */
   | { kind: "needs_student"; doubt: OwnerDoubt; candidateIds: string[] }
   /** The page fills a gap of `studentId`, but may equally open the next booklet. */

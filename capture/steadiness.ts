@@ -1,0 +1,44 @@
+import type { GrayImage, Quad } from "@/vision/types";
+
+import { alignCorners, FULL_FRAME, getCornerShift, sampleOutline } from "./outline";
+
+/** A phone in a steady hand drifts by up to this fraction of the frame between two stills. */
+const MAX_CORNER_SHIFT = 0.025;
+const GRID_SIZE = 8;
+const SAMPLES_PER_CELL_SIDE = 6;
+/** In luminance levels. A hand or a turning page changes a cell by far more. */
+const MAX_CELL_CHANGE = 18;
+/** Allows for a thumb that shifts on the margin. */
+const MAX_CHANGED_CELL_COUNT = 2;
+
+export interface PreviewFrame {
+  frame: GrayImage;
+  outline: Quad | null;
+}
+
+/** Whether the sheet lay in the same position, with nothing moving across it, in both frames. */
+export function isSteadyBetween(previous: PreviewFrame, current: PreviewFrame): boolean {
+  // Edges that are found only now and then must not count as movement.
+  const [previousRegion, currentRegion] =
+    previous.outline && current.outline
+      ? [alignCorners(previous.outline, current.outline), current.outline]
+      : [FULL_FRAME, FULL_FRAME];
+  if (getCornerShift(previousRegion, currentRegion) > MAX_CORNER_SHIFT) return false;
+
+  const previousCells = averageCells(previous.frame, previousRegion);
+  const changedCells = averageCells(current.frame, currentRegion).filter(
+    (mean, index) => Math.abs(mean - previousCells[index]) > MAX_CELL_CHANGE,
+  );
+  return changedCells.length <= MAX_CHANGED_CELL_COUNT;
+}
+
+function averageCells(frame: GrayImage, region: Quad): Float32Array {
+  const size = GRID_SIZE * SAMPLES_PER_CELL_SIDE;
+  const means = new Float32Array(GRID_SIZE * GRID_SIZE);
+  sampleOutline(frame, region, size, size).forEach((sample, index) => {
+    const row = Math.floor(index / size / SAMPLES_PER_CELL_SIDE);
+    const column = Math.floor((index % size) / SAMPLES_PER_CELL_SIDE);
+    means[row * GRID_SIZE + column] += sample / SAMPLES_PER_CELL_SIDE ** 2;
+  });
+  return means;
+}

@@ -1,0 +1,174 @@
+import { createStore } from "zustand/vanilla";
+
+import type { CaptureClock, LiveCode, StillSource } from "./cameraTypes";
+import type { ReadShot, ShotContext, ShotSink } from "./shotTypes";
+import { CameraError, sleep, type Still, takeStill } from "./stills";
+import type { Viewfinder } from "./viewfinder";
+
+/** Pauses between silent stills. They leave the JavaScript thread free for touches and saves. */
+const HANDS_FREE_INTERVAL_MS = 30;
+const ONE_SHOT_INTERVAL_MS = 350;
+const RETRY_INTERVAL_MS = 100;
+/** No page is turned this quickly, and another still would delay the save and its haptic. */
+const AFTER_SHOT_INTERVAL_MS = 250;
+export const IDLE_TIMEOUT_MS = 45_000;
+/** How long a press of the shutter waits for a camera that is starting. */
+const SHUTTER_TIMEOUT_MS = 8000;
+/** Silent stills that fail for this long are reported, because hands-free has then stopped. */
+const FAILURE_TIMEOUT_MS = 10_000;
+/** Each unsaved shot holds a decoded photo. */
+const MAX_UNSAVED_SHOT_COUNT = 2;
+
+/** Takes stills one at a time: for the shutter first, otherwise silent ones for the viewfinder. */
+export class StillLoop {
+  /** `pressCount` counts the presses of the shutter whose shots are not yet saved. */
+  readonly store = createStore(() => ({ pressCount: 0 }));
+
+  private source: StillSource | null = null;
+  private readonly presses: ShotContext[] = [];
+  private isPaused = false;
+  private isRunning = false;
+  private resumedAt = 0;
+  private lastSuccessAt = 0;
+  private unsavedShotCount = 0;
+  private interruptDelay = () => {};
+
+  constructor(
+    private readonly viewfinder: Viewfinder,
+    private readonly sink: ShotSink,
+    private readonly clock: CaptureClock,
+  ) {}
+
+  /** Pass null when the camera closes. A still that was already taken is saved regardless. */
+  setSource(source: StillSource | null): void {
+    this.source = source;
+    this.resume();
+  }
+
+  /** Stops silent stills, for as long as a banner or a dialog has the teacher's attention. */
+  setPaused(isPaused: boolean): void {
+    this.isPaused = isPaused;
+    this.resume();
+  }
+
+  /** Restarts the idle timeout. */
+  resume(): void {
+    this.resumedAt = this.clock.getMonotonicTime();
+    void this.runLoop();
+  }
+
+  pressShutter(): void {
+    this.presses.push(this.sink.getContext());
+    this.store.setState(({ pressCount }) => ({ pressCount: pressCount + 1 }));
+    this.interruptDelay();
+    this.resume();
+  }
+
+  reportCode(code: LiveCode): void {
+    this.viewfinder.trackCode(code);
+    if (this.getActiveSource()) void this.runLoop();
+  }
+
+  private isIdle(): boolean {
+    const activeAt = Math.max(this.resumedAt, this.viewfinder.lastActivityAt);
+    return this.clock.getMonotonicTime() - activeAt >= IDLE_TIMEOUT_MS;
+  }
+
+  /** Returns null unless silent stills should be taken. */
+  private getActiveSource(): StillSource | null {
+    return this.isPaused || this.isIdle() ? null : this.source;
+  }
+
+  private async runLoop(): Promise<void> {
+    if (this.isRunning) return;
+    this.isRunning = true;
+    this.lastSuccessAt = this.clock.getMonotonicTime();
+
+    for (;;) {
+      const press = this.presses.shift();
+      const source = this.getActiveSource();
+      if (press) await this.takeShutterShot(press);
+      else if (source) await this.waitUnlessPressed(await this.takeSilentStill(source));
+      else break;
+    }
+
+    this.isRunning = false;
+    this.viewfinder.reset(this.isIdle() ? { kind: "idle" } : null);
+  }
+
+  private async takeShutterShot(context: ShotContext): Promise<void> {
+    try {
+      const still = await this.takeStillWhenReady();
+      await this.sink.submitShot(await this.viewfinder.readShutterStill(still, context));
+    } catch (error) {
+      this.sink.reportFailure(error);
+    }
+    this.store.setState(({ pressCount }) => ({ pressCount: pressCount - 1 }));
+    // The screen draws the banner or leaves before another still occupies the thread.
+    await this.waitUnlessPressed(ONE_SHOT_INTERVAL_MS);
+  }
+
+  private async takeStillWhenReady(): Promise<Still> {
+    const deadline = this.clock.getMonotonicTime() + SHUTTER_TIMEOUT_MS;
+    let hadSource = false;
+    let cause: unknown;
+
+    while (this.clock.getMonotonicTime() < deadline) {
+      if (this.source) {
+        hadSource = true;
+        try {
+          return await takeStill(this.source, this.clock);
+        } catch (error) {
+          cause = error;
+        }
+      }
+      // When a closed camera reopens, another sheet may lie in front of it.
+      if (hadSource && !this.source) break;
+      await sleep(this.clock, RETRY_INTERVAL_MS);
+    }
+    throw new CameraError("The camera returned no still for a shutter press", { cause });
+  }
+
+  /** Resolves to the delay before the next still. */
+  private async takeSilentStill(source: StillSource): Promise<number> {
+    if (this.unsavedShotCount >= MAX_UNSAVED_SHOT_COUNT) return RETRY_INTERVAL_MS;
+
+    const context = this.sink.getContext();
+    try {
+      const still = await takeStill(source, this.clock);
+      if (this.presses.length > 0) return 0;
+
+      const shot = await this.viewfinder.readSilentStill(still, context);
+      this.lastSuccessAt = this.clock.getMonotonicTime();
+      if (shot && this.presses.length > 0) {
+        shot.photo.dispose();
+      } else if (shot) {
+        void this.saveInBackground(shot);
+        return AFTER_SHOT_INTERVAL_MS;
+      }
+      return context.isHandsFree ? HANDS_FREE_INTERVAL_MS : ONE_SHOT_INTERVAL_MS;
+    } catch (error) {
+      const now = this.clock.getMonotonicTime();
+      if (context.isHandsFree && this.source && now - this.lastSuccessAt >= FAILURE_TIMEOUT_MS) {
+        this.lastSuccessAt = now;
+        this.sink.reportFailure(error);
+      }
+      return RETRY_INTERVAL_MS;
+    }
+  }
+
+  private async saveInBackground(shot: ReadShot): Promise<void> {
+    this.unsavedShotCount++;
+    await this.sink.submitShot(shot);
+    this.unsavedShotCount--;
+    this.viewfinder.confirmShot();
+  }
+
+  private async waitUnlessPressed(delayMs: number): Promise<void> {
+    if (this.presses.length > 0) return;
+    await new Promise<void>((resolve) => {
+      this.interruptDelay = resolve;
+      this.clock.startTimer(resolve, delayMs);
+    });
+  }
+}
