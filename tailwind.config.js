@@ -1,5 +1,6 @@
 const defaultTheme = require("tailwindcss/defaultTheme");
 
+const { MAX_CONTENT_WIDTH } = require("./theme/layout");
 const { PALETTES } = require("./theme/palette");
 
 function mapValues(object, transform) {
@@ -38,7 +39,7 @@ module.exports = {
         mono: ["JetBrainsMono-Medium", "monospace"],
       },
       fontSize: { "5xl": ["44px", "54px"] },
-      maxWidth: { dialog: "440px", content: "720px" },
+      maxWidth: { dialog: "440px", content: `${MAX_CONTENT_WIDTH}px` },
     },
   },
 };

@@ -50,3 +50,10 @@ export function describeOperationError(error: unknown): ErrorText {
     ? OPERATION_ERROR_TEXTS[error.reason]
     : UNEXPECTED_ERROR_TEXT;
 }
+
+export function describeLoadError(error: unknown): ErrorText {
+  const isOffline = error instanceof OperationError && error.reason === "no_connection";
+  return isOffline
+    ? OPERATION_ERROR_TEXTS.no_connection
+    : { title: "This picture could not be opened", message: "Try again, or retake the page." };
+}

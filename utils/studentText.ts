@@ -20,3 +20,7 @@ export function formatMissingPagesPrompt(missingPageNos: readonly number[]): str
 export function getAbsenceActionLabel(status: StudentStatus): string {
   return status === "absent" ? "Mark present" : "Mark absent";
 }
+
+export function formatPendingShotCount(shotCount: number): string {
+  return shotCount === 1 ? "1 photo needs an answer" : `${shotCount} photos need an answer`;
+}

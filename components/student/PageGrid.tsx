@@ -1,0 +1,65 @@
+import { useEffect, useRef } from "react";
+import { FlatList, useWindowDimensions, View } from "react-native";
+
+import type { PageView } from "@/offline/views";
+import { MAX_CONTENT_WIDTH } from "@/theme/layout";
+import { findLatestPage, findSlotIndex, listPageSlots, type PageSlot } from "@/utils/pageSlots";
+
+import { PageCell } from "./PageCell";
+
+const GRID_PADDING = 16;
+const CELL_HEIGHT_RATIO = 1.37;
+const TABLET_MIN_WIDTH = 600;
+
+interface PageGridProps {
+  pageCount: number;
+  pages: PageView[];
+  onOpenSlot(slot: PageSlot): void;
+}
+
+/** A short exam gets larger cells. */
+function getColumnCount(slotCount: number, width: number): number {
+  if (width >= TABLET_MIN_WIDTH) return slotCount <= 8 ? 4 : 6;
+  if (slotCount <= 2) return 2;
+  return slotCount <= 6 ? 3 : 4;
+}
+
+export function PageGrid({ pageCount, pages, onOpenSlot }: PageGridProps) {
+  const { width } = useWindowDimensions();
+  const slots = listPageSlots(pageCount, pages);
+  const columnCount = getColumnCount(slots.length, width);
+  const cellWidth = (Math.min(width, MAX_CONTENT_WIDTH) - 2 * GRID_PADDING) / columnCount;
+  const rowHeight = Math.round(cellWidth * CELL_HEIGHT_RATIO);
+
+  // In a long exam, keeps the cell that was just filled in view.
+  const listRef = useRef<FlatList<PageSlot>>(null);
+  const latestRowIndex = Math.floor(
+    findSlotIndex(slots, 1, findLatestPage(pages)?.id) / columnCount,
+  );
+  const scrolledRowIndex = useRef(latestRowIndex);
+  useEffect(() => {
+    if (scrolledRowIndex.current === latestRowIndex) return;
+    scrolledRowIndex.current = latestRowIndex;
+    listRef.current?.scrollToIndex({ index: latestRowIndex, viewPosition: 0.5, animated: false });
+  }, [latestRowIndex]);
+
+  return (
+    <FlatList
+      // FlatList cannot change `numColumns` while mounted.
+      key={columnCount}
+      ref={listRef}
+      data={slots}
+      numColumns={columnCount}
+      initialNumToRender={4}
+      windowSize={5}
+      getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
+      contentContainerStyle={{ paddingHorizontal: GRID_PADDING }}
+      columnWrapperStyle={{ justifyContent: slots.length < columnCount ? "center" : "flex-start" }}
+      renderItem={({ item }) => (
+        <View className="p-1" style={{ width: `${100 / columnCount}%`, height: rowHeight }}>
+          <PageCell slot={item} onPress={() => onOpenSlot(item)} />
+        </View>
+      )}
+    />
+  );
+}

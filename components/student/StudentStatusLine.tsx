@@ -1,0 +1,29 @@
+import { View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { StatusChip } from "@/components/ui/StatusChip";
+import { formatPageRanges } from "@/rules/pageRanges";
+import { isStudentDone, type StudentProgress } from "@/rules/status";
+
+export function StudentStatusLine({ progress }: { progress: StudentProgress }) {
+  const { status, missingPageNos, toCheckCount } = progress;
+  return (
+    <View
+      accessible
+      className="flex-row flex-wrap items-center justify-center gap-x-3 gap-y-1 px-5 py-3"
+    >
+      <StatusChip status={status} />
+      {!isStudentDone(status) && (
+        <AppText numberOfLines={2} className="shrink text-center">
+          {"Missing "}
+          <AppText size="inherit" font="bold" color="accent-text">
+            {formatPageRanges(missingPageNos)}
+          </AppText>
+        </AppText>
+      )}
+      {status === "complete" && toCheckCount > 0 && (
+        <AppText font="semibold" color="flagged-text">{`${toCheckCount} to check`}</AppText>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,6 @@
+/** Shared by the app's section lists. NativeWind does not map class names on a SectionList. */
+export const SECTION_LIST_PROPS = {
+  contentContainerStyle: { flexGrow: 1, paddingHorizontal: 20, paddingBottom: 20 },
+  stickySectionHeadersEnabled: false,
+  windowSize: 5,
+};

@@ -1,0 +1,48 @@
+import { AppText } from "@/components/ui/AppText";
+import { ProgressRing } from "@/components/ui/ProgressRing";
+import { SummaryCard } from "@/components/ui/SummaryCard";
+import { TONES } from "@/components/ui/tones";
+import { useAccountState } from "@/contexts/AccountContext";
+import type { QueueView } from "@/offline/views";
+import { formatCount, formatPercentage } from "@/utils/format";
+import {
+  describeQueue,
+  describeUnsentWork,
+  EMPTY_QUEUE_TEXT,
+  measureQueueProgress,
+} from "@/utils/uploadText";
+
+export function UploadsSummary({ queue }: { queue: QueueView }) {
+  const isOnline = useAccountState((state) => state.isOnline);
+  const pendingShotCount = useAccountState((state) => state.pendingShots.length);
+  const { sentCount, totalCount, noun } = measureQueueProgress(queue);
+  const answer = describeQueue(queue, isOnline, pendingShotCount);
+
+  return (
+    <SummaryCard
+      ring={
+        <ProgressRing
+          accessibilityLabel="Uploaded today"
+          size={104}
+          tone="complete"
+          count={sentCount}
+          total={totalCount}
+          text={formatPercentage(sentCount, totalCount)}
+        />
+      }
+    >
+      <AppText
+        size="lg"
+        font="semibold"
+      >{`${sentCount} of ${formatCount(totalCount, noun)} safe`}</AppText>
+      <AppText font="medium" color={TONES[answer.tone].textColor}>
+        {answer.text}
+      </AppText>
+      {describeUnsentWork(queue) === null && (
+        <AppText size="sm" color="muted">
+          {EMPTY_QUEUE_TEXT}
+        </AppText>
+      )}
+    </SummaryCard>
+  );
+}
