@@ -31,6 +31,8 @@ export type RemoteStudent = z.infer<typeof remoteStudentSchema>;
 /** Response of `GET /sessions/:sessionId`, which supports `If-None-Match`. */
 export const remoteSessionSchema = z.object({
   id: z.string(),
+  /** Opaque and unique across sessions. Changes whenever any other field does. */
+  revision: z.string(),
   dueAt: z.string(),
   updatedAt: z.string(),
   isClosed: z.boolean(),
@@ -48,6 +50,14 @@ export const remoteSessionSchema = z.object({
 });
 export type RemoteSession = z.infer<typeof remoteSessionSchema>;
 
+/** Query of `GET /sessions`. `known` is a comma-separated list of revisions that the phone has. */
+export const sessionListQuerySchema = z.object({ known: z.string().optional() });
+
 /** Response of `GET /sessions`, which supports `If-None-Match`. */
-export const sessionListSchema = z.object({ sessions: z.array(remoteSessionSchema) });
+export const sessionListSchema = z.object({
+  /** Every assigned session, by due date. */
+  sessionIds: z.array(z.string()),
+  /** Those of them whose revision is not in `known`. */
+  sessions: z.array(remoteSessionSchema),
+});
 export type SessionList = z.infer<typeof sessionListSchema>;

@@ -37,8 +37,11 @@ async function acquireClient(pool: Pool): Promise<PostgresPoolClient> {
     }
   }
 
-  // The cast omits the cursor overload, which Kysely calls only if a cursor class is configured.
-  return { query, release: (destroy) => client.release(outage ?? destroy) } as PostgresPoolClient;
+  return {
+    // Lacks the cursor overload, which Kysely calls only if a cursor class is configured.
+    query: query as unknown as PostgresPoolClient["query"],
+    release: (destroy) => client.release(outage ?? destroy),
+  };
 }
 
 /** Connects lazily. Call `destroy()` on the result to close the pool. */

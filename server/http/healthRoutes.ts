@@ -26,7 +26,7 @@ export const healthRoutes: FastifyPluginAsyncZod<{ ports: ServerPorts }> = async
         response: { 204: emptyResponseSchema },
       },
     },
-    (_request, reply) => reply.code(204).send(null),
+    async (_request, reply) => reply.code(204).send(null),
   );
 
   app.get(

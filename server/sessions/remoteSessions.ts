@@ -34,6 +34,7 @@ function buildRemoteSession(
   const { examId, title, paperCode, pageCount } = roster;
   return {
     id: roster.id,
+    revision: roster.revision,
     dueAt: roster.dueAt.toISOString(),
     updatedAt: roster.updatedAt.toISOString(),
     isClosed: roster.closedAt !== null,

@@ -8,7 +8,7 @@ import type { Database } from "@/server/db/tables";
 import { IS_ARCHIVED, selectAssignedSessions } from "./sessionAccess";
 
 /** One query for everything about a teacher's sessions except their pages, which it only counts. */
-export function listSessionRosters(db: Database, userId: string, sessionId?: string) {
+function querySessionRosters(db: Database, userId: string, sessionId?: string) {
   let query = selectAssignedSessions(db, userId).where(IS_ARCHIVED, "is", false);
   if (sessionId !== undefined) query = query.where("sessions.id", "=", sessionId);
 
@@ -80,12 +80,17 @@ export function listSessionRosters(db: Database, userId: string, sessionId?: str
     .execute();
 }
 
-export type SessionRoster = Awaited<ReturnType<typeof listSessionRosters>>[number];
+export function computeRevision(value: unknown): string {
+  return createHash("sha256").update(JSON.stringify(value)).digest("base64url").slice(0, 16);
+}
 
 /**
  * Captures and page marks are insert-only, so their counts identify their content. No writer has
- * to bump a version, and a 304 loads no page.
+ * to bump a revision, and an unchanged session loads no page.
  */
-export function computeEtag(rosters: readonly SessionRoster[]): string {
-  return `W/"${createHash("sha256").update(JSON.stringify(rosters)).digest("base64url")}"`;
+export async function listSessionRosters(db: Database, userId: string, sessionId?: string) {
+  const rows = await querySessionRosters(db, userId, sessionId);
+  return rows.map((row) => ({ ...row, revision: computeRevision(row) }));
 }
+
+export type SessionRoster = Awaited<ReturnType<typeof listSessionRosters>>[number];
