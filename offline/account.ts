@@ -4,6 +4,7 @@ import { AccountContext, type DeviceContext } from "./accountContext";
 import { ignoreError } from "./async";
 import type { DeviceStatus } from "./deviceStatus";
 import { createCorrectionService } from "./pages/correctionService";
+import { discardInactiveDamagedPages } from "./pages/damagedPages";
 import { ImageLoader } from "./pages/imageLoader";
 import { PageCopier } from "./pages/pageCopier";
 import { PageRenderer } from "./pages/pageRenderer";
@@ -45,6 +46,7 @@ export async function openAccount(
 
   function runChecks(): void {
     writeLock.runExclusive(() => context.checkFreeBytes()).catch(ignoreError);
+    discardInactiveDamagedPages(context).catch(ignoreError);
     if (device.status.getState().isOnline) void sync.syncSessionList();
   }
 

@@ -40,6 +40,8 @@ export class AccountModel {
   readonly shots = new Map<string, ShotRow>();
   readonly captures = new Map<string, CaptureRow>();
   readonly jobs = new Map<string, JobRow>();
+  /** Cleared when a sync request starts, so its response may not include these jobs. */
+  readonly jobIdsDoneSinceSync = new Set<string>();
   /** The measured upload rate. */
   secondsPerPage: number | null = null;
 
@@ -139,6 +141,7 @@ export class AccountModel {
 
   private putJob(job: JobRow): void {
     this.jobs.set(job.id, job);
+    if (job.state === "done") this.jobIdsDoneSinceSync.add(job.id);
     if (job.state === "failed") this.failedJobs.set(job.id, job);
     else this.failedJobs.delete(job.id);
     if (job.kind !== "page") this.getSession(job.sessionId).putMarkJob(job);

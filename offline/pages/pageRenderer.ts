@@ -6,6 +6,7 @@ import { OperationError } from "@/offline/types";
 import { type EncodedPage, type Photo, UnreadablePhotoError } from "@/vision/types";
 
 import { hashImage, mergeChanges, planCapture, planDiscard } from "./captureChanges";
+import { DAMAGED_IMAGE_MESSAGE } from "./damagedPages";
 
 /** Rendering blocks the JavaScript thread, so the verdict is given time to be drawn first. */
 const RENDER_DELAY_MS = 50;
@@ -58,7 +59,7 @@ export class PageRenderer {
       const shot = this.findAcceptedShot(shotId);
       if (shot) await this.storePage(shot, await this.encodePage(shot));
     } catch (error) {
-      await this.handleFailure(shotId, error);
+      this.handleFailure(shotId, error);
       throw error instanceof OperationError
         ? error
         : new OperationError("storage_failed", `Cannot render shot ${shotId}`, { cause: error });
@@ -119,11 +120,8 @@ export class PageRenderer {
     return replaced?.page.canReplace ? replaced : null;
   }
 
-  private async handleFailure(shotId: string, error: unknown): Promise<void> {
+  private handleFailure(shotId: string, error: unknown): void {
     const { context } = this;
-    if (error instanceof UnreadablePhotoError) {
-      await this.discardIfInactive(shotId).catch(ignoreError);
-    }
     if (!this.findAcceptedShot(shotId)) return;
 
     context.model.setRenderError(shotId, describeRenderFailure(error));
@@ -131,22 +129,11 @@ export class PageRenderer {
     this.cancelRetry?.();
     this.cancelRetry = context.startTimer(() => void this.renderAllShots(), RETRY_DELAY_MS);
   }
-
-  /** A corrupt photo can never be sent. Once its page is retaken, it no longer counts as unsent. */
-  private discardIfInactive(shotId: string): Promise<void> {
-    const { model, writeLock } = this.context;
-    return writeLock.runExclusive(async () => {
-      const localPage = model.findLocalPage(shotId);
-      if (localPage && model.getSession(localPage.page.sessionId).getInactiveIds().has(shotId)) {
-        await this.context.commitChanges(planDiscard(model, localPage));
-      }
-    });
-  }
 }
 
 /** Returns the text that the teacher sees on the page. */
 function describeRenderFailure(error: unknown): string {
-  if (error instanceof UnreadablePhotoError) return "The photo is damaged. Please retake the page";
+  if (error instanceof UnreadablePhotoError) return DAMAGED_IMAGE_MESSAGE;
   return error instanceof OperationError && error.reason === "storage_full"
     ? "This phone is full. The photo is safe: free some space to send it"
     : "The page could not be prepared. Retry, or retake it";

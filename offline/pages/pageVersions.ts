@@ -11,6 +11,13 @@ import { rethrowAsOperationError } from "./imageLoader";
 /** The stored fields of a capture, from this phone or from the server. */
 export type PageRecord = CaptureDraft & Pick<CaptureRow, "sha256">;
 
+/** Neither the phone nor the server has the capture. */
+export class UnknownCaptureError extends OperationError {
+  constructor(captureId: string) {
+    super("page_changed", `Capture ${captureId} does not exist`);
+  }
+}
+
 /** Asks the server only for an inactive capture that is not on this phone. */
 export async function loadPageRecord(
   context: AccountContext,
@@ -24,7 +31,7 @@ export async function loadPageRecord(
   const page =
     activePages?.find(({ id }) => id === key.id) ??
     (await fetchHistory(context, key)).find(({ id }) => id === key.id);
-  if (!page) throw new OperationError("page_changed", `Capture ${key.id} does not exist`);
+  if (!page) throw new UnknownCaptureError(key.id);
   return convertRemotePage(page, key);
 }
 

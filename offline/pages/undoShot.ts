@@ -7,6 +7,7 @@ import { mergeChanges, planDiscard } from "./captureChanges";
 import { requireActivePage } from "./lookups";
 import { createMarkJob } from "./marks";
 import type { PageCopier, PageCopy } from "./pageCopier";
+import { UnknownCaptureError } from "./pageVersions";
 
 export async function undoShot(
   context: AccountContext,
@@ -20,7 +21,14 @@ export async function undoShot(
   // and its predecessors return as new captures.
   const page = requireActivePage(model, key);
   const copies: PageCopy[] = [];
-  for (const source of listPredecessors(model, page)) copies.push(await copier.copyPage(source));
+  for (const source of listPredecessors(model, page)) {
+    try {
+      copies.push(await copier.copyPage(source));
+    } catch (error) {
+      const wasDiscarded = error instanceof UnknownCaptureError;
+      if (!wasDiscarded) throw error;
+    }
+  }
 
   await writeLock.runExclusive(async () => {
     requireActivePage(model, key);

@@ -1,13 +1,9 @@
 import { ApiError, type StudentKey } from "@/offline/api";
+import { DAMAGED_IMAGE_MESSAGE, DamagedImageError } from "@/offline/pages/damagedPages";
 import type { DisplayNames, JobPayload, JobRow } from "@/offline/storage/rows";
 import { getRetryDelayMs } from "@/rules/retry";
 
 export type JobSubject = StudentKey & DisplayNames;
-
-/** The file of an unsent page is not in the file store. */
-export class MissingImageError extends Error {
-  override readonly name = "MissingImageError";
-}
 
 export function createJob(id: string, subject: JobSubject, payload: JobPayload): JobRow {
   return {
@@ -47,7 +43,8 @@ export function markJobDone(job: JobRow, remoteKey: string | null, now: number):
 export function markJobFailed(job: JobRow, error: unknown, now: number): JobRow {
   const attempts = job.attempts + 1;
   const isRefused = error instanceof ApiError && error.kind === "refused";
-  const delayMs = isRefused ? null : getRetryDelayMs(attempts);
+  const isPermanent = isRefused || error instanceof DamagedImageError;
+  const delayMs = isPermanent ? null : getRetryDelayMs(attempts);
   return {
     ...job,
     state: "failed",
@@ -60,9 +57,7 @@ export function markJobFailed(job: JobRow, error: unknown, now: number): JobRow 
 
 /** Returns the text that the teacher sees on the failed item. */
 function describeFailure(error: unknown): string {
-  if (error instanceof MissingImageError) {
-    return "The image is no longer on this phone. Please retake the page";
-  }
+  if (error instanceof DamagedImageError) return DAMAGED_IMAGE_MESSAGE;
   if (!(error instanceof ApiError)) return "The page could not be read from this phone";
   return error.kind === "network" ? "Could not reach the server" : error.message;
 }

@@ -1,8 +1,8 @@
+import type { Receipt } from "@/contract/pages";
 import type { AccountContext } from "@/offline/accountContext";
 import { ApiError } from "@/offline/api";
+import { DamagedImageError } from "@/offline/pages/damagedPages";
 import type { JobRow } from "@/offline/storage/rows";
-
-import { MissingImageError } from "./jobStates";
 
 /** Resolves once the server has confirmed the job: to the `remoteKey` of a page, else to null. */
 export async function sendJob(
@@ -32,12 +32,12 @@ async function uploadCapture(
   captureId: string,
   onProgress: (fraction: number) => void,
 ): Promise<string> {
-  const { api, files } = context.ports;
+  const { api, crypto, files } = context.ports;
   const capture = context.model.captures.get(captureId);
   const filePath = capture?.localUri;
   // Android would report a missing file as a network error.
   if (!filePath || !(await files.hasFile(filePath))) {
-    throw new MissingImageError(`The file of capture ${captureId} does not exist`);
+    throw new DamagedImageError(`The file of capture ${captureId} does not exist`);
   }
 
   const { sessionId, studentId } = capture;
@@ -51,9 +51,19 @@ async function uploadCapture(
     supersedes: capture.supersedes,
     capturedAt: new Date(capture.capturedAt).toISOString(),
   };
-  const receipt = await context.sendRequest((request) =>
-    api.uploadPage(request, { sessionId, studentId, filePath, fields, onProgress }),
-  );
+  const upload = { sessionId, studentId, filePath, fields, onProgress };
+  let receipt: Receipt;
+  try {
+    receipt = await context.sendRequest((request) => api.uploadPage(request, upload));
+  } catch (error) {
+    // A power loss can truncate a file that was written just before it.
+    const isFileDamaged =
+      error instanceof ApiError &&
+      (error.code === "not_jpeg" || error.code === "hash_mismatch") &&
+      (await crypto.computeSha256(await files.readFile(filePath))) !== capture.sha256;
+    if (isFileDamaged) throw new DamagedImageError(`The file of capture ${captureId} has changed`);
+    throw error;
+  }
   if (receipt.captureId !== captureId || receipt.sha256 !== capture.sha256) {
     throw new ApiError("network", `The receipt does not match capture ${captureId}`);
   }

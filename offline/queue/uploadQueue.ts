@@ -13,7 +13,9 @@ const RATE_SMOOTHING = 0.2;
 
 /** Delivers one account's jobs. The foreground and the background task share it. */
 export class UploadQueue {
-  private readonly runningJobs = new Map<string, Promise<void>>();
+  private readonly runningJobIds = new Set<string>();
+  /** A task ends once its job's outcome is committed and the next job has started. */
+  private readonly jobTasks = new Set<Promise<void>>();
   /** State transitions that are not committed yet. They survive a full disk by staying here. */
   private readonly pendingUpdates = new Map<string, JobRow>();
   private readonly retryTimers = new Map<string, () => void>();
@@ -53,35 +55,30 @@ export class UploadQueue {
     return this.requeueFailedJobs((job) => job.nextTryAt !== null && job.nextTryAt <= now);
   }
 
-  requeueFailedJobs(isSelected: (job: JobRow) => boolean): Promise<void> {
-    for (const job of this.context.model.listFailedJobs()) {
-      if (isSelected(job)) this.requestRequeue(job);
+  /** Returns `jobs`, none of which may be running, to the waiting state. */
+  requeueJobs(jobs: JobRow[]): Promise<void> {
+    for (const job of jobs) {
+      if (!this.pendingUpdates.has(job.id)) this.pendingUpdates.set(job.id, markJobWaiting(job));
     }
     return this.dispatchJobs();
   }
 
   /** A manual retry, which starts a new series of attempts. */
   retryJobs(jobIds: string[]): Promise<void> {
-    for (const id of jobIds) {
-      const job = this.context.model.jobs.get(id);
-      if (job?.state === "failed") this.requestRequeue({ ...job, attempts: 0 });
-    }
-    return this.dispatchJobs();
+    const jobs = jobIds.flatMap((id) => this.context.model.jobs.get(id) ?? []);
+    return this.requeueJobs(
+      jobs.filter((job) => job.state === "failed").map((job) => ({ ...job, attempts: 0 })),
+    );
   }
 
   /** Resolves when no job is running or due. */
   async drainJobs(): Promise<void> {
     await this.requeueOverdueJobs();
-    while (this.runningJobs.size > 0) {
-      await Promise.race(this.runningJobs.values());
-      await this.dispatchJobs();
-    }
-    // Waits for the outcome of a job that ended during the last dispatch.
-    await this.dispatchJobs();
+    while (this.jobTasks.size > 0) await Promise.all(this.jobTasks);
   }
 
-  private requestRequeue(job: JobRow): void {
-    if (!this.pendingUpdates.has(job.id)) this.pendingUpdates.set(job.id, markJobWaiting(job));
+  private requeueFailedJobs(isSelected: (job: JobRow) => boolean): Promise<void> {
+    return this.requeueJobs(this.context.model.listFailedJobs().filter(isSelected));
   }
 
   private canStartJob(): boolean {
@@ -89,7 +86,7 @@ export class UploadQueue {
     return (
       !signal.aborted &&
       device.status.getState().isOnline === true &&
-      this.runningJobs.size < MAX_CONCURRENT_JOBS
+      this.runningJobIds.size < MAX_CONCURRENT_JOBS
     );
   }
 
@@ -103,9 +100,8 @@ export class UploadQueue {
         while (this.canStartJob()) {
           const job = await context.repository.claimNextJob();
           if (!job) return;
-          this.runningJobs.set(job.id, this.runJob(job));
-          context.model.applyChanges({ jobs: [job] });
-          this.publishProgress(job.id, 0);
+          const task: Promise<void> = this.runJob(job).finally(() => this.jobTasks.delete(task));
+          this.jobTasks.add(task);
         }
       });
     } catch {
@@ -118,6 +114,10 @@ export class UploadQueue {
   }
 
   private async commitPendingUpdates(): Promise<void> {
+    for (const id of this.pendingUpdates.keys()) {
+      // The job was deleted after the update was requested.
+      if (!this.context.model.jobs.has(id)) this.pendingUpdates.delete(id);
+    }
     const jobs = [...this.pendingUpdates.values()];
     if (jobs.length === 0) return;
     await this.context.commitChanges({ jobs });
@@ -129,11 +129,15 @@ export class UploadQueue {
   }
 
   private async runJob(job: JobRow): Promise<void> {
+    this.runningJobIds.add(job.id);
+    this.context.model.applyChanges({ jobs: [job] });
+    this.publishProgress(job.id, 0);
+
     const outcome = await this.attemptJob(job);
     this.pendingUpdates.set(job.id, outcome);
-    this.runningJobs.delete(job.id);
+    this.runningJobIds.delete(job.id);
     this.publishProgress(job.id, null);
-    void this.dispatchJobs();
+    await this.dispatchJobs();
   }
 
   private async attemptJob(job: JobRow): Promise<JobRow> {
@@ -142,7 +146,7 @@ export class UploadQueue {
     const disconnectionCountAtStart = this.disconnectionCount;
     try {
       const remoteKey = await sendJob(this.context, job, (fraction) => {
-        if (this.runningJobs.has(job.id)) this.publishProgress(job.id, fraction);
+        if (this.runningJobIds.has(job.id)) this.publishProgress(job.id, fraction);
       });
       if (job.kind === "page") this.recordUploadDuration(clock.getMonotonicTime() - startTime);
       return markJobDone(job, remoteKey, clock.getWallTime());
@@ -164,10 +168,7 @@ export class UploadQueue {
 
     const now = this.context.ports.clock.getWallTime();
     const cancelTimer = this.context.startTimer(
-      () => {
-        this.requestRequeue(job);
-        void this.dispatchJobs();
-      },
+      () => void this.requeueJobs([job]),
       getRemainingDelayMs(job.attempts, job.nextTryAt, now),
     );
     this.retryTimers.set(job.id, cancelTimer);
@@ -175,7 +176,7 @@ export class UploadQueue {
 
   private recordUploadDuration(durationMs: number): void {
     const { model } = this.context;
-    const sample = durationMs / 1000 / this.runningJobs.size;
+    const sample = durationMs / 1000 / this.runningJobIds.size;
     const average = model.secondsPerPage ?? sample;
     model.secondsPerPage = average + RATE_SMOOTHING * (sample - average);
   }

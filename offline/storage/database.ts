@@ -12,8 +12,10 @@ export class Database {
   /** Configures the connection and applies each missing migration in its own transaction. */
   async migrateSchema(migrations = MIGRATIONS): Promise<void> {
     // With `synchronous = NORMAL`, a power loss could roll back a shot that was shown as saved.
-    await this.driver.executeScript(
-      "PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;",
+    await this.mutex.runExclusive(() =>
+      this.driver.executeScript(
+        "PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;",
+      ),
     );
     const [{ user_version: version }] = await this.selectRows<{ user_version: number }>(
       "PRAGMA user_version",
