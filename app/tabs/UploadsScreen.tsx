@@ -8,6 +8,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { SECTION_LIST_PROPS } from "@/components/ui/sectionListProps";
+import { TabHeader } from "@/components/ui/TabHeader";
 import { ConnectionStatus } from "@/components/uploads/ConnectionStatus";
 import { JobGroupRow } from "@/components/uploads/JobGroupRow";
 import { RetryButton } from "@/components/uploads/RetryButton";
