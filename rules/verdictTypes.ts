@@ -45,7 +45,8 @@ export type ShotAnswer =
   /** Files a retake that shows another page as that page, and leaves the retake's target alone. */
   | { kind: "keep_different_page" }
   | { kind: "replace_duplicate"; pageIds: string[] }
-  | { kind: "keep_both" };
+  | { kind: "keep_both" }
+  | { kind: "confirm_filing" };
 
 export interface VerdictPage extends ActivePage {
   bookletId: string | null;
@@ -107,6 +108,8 @@ export type ShotWarning =
   | { kind: "needs_student"; doubt: OwnerDoubt; candidateIds: string[] }
   /** The page fills a gap of `studentId`, but may equally open the next booklet. */
   | { kind: "booklet_restart"; studentId: string; pageNo: number }
+  /** The shot's warning lapsed while it was pending. `decideVerdict` never returns this. */
+  | { kind: "confirm_filing"; studentId: string; pageNo: number }
   | {
       kind: "duplicate";
       studentId: string;

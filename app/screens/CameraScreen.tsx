@@ -1,6 +1,5 @@
 import { CommonActions } from "@react-navigation/native";
 import { useEffect } from "react";
-import { ScrollView } from "react-native";
 import { useStore } from "zustand";
 
 import type { RootScreenProps } from "@/app/routes";
@@ -9,8 +8,8 @@ import { StudentCamera } from "@/components/camera/StudentCamera";
 import { useCameraPermission } from "@/components/camera/useCameraPermission";
 import { useCaptureEngine } from "@/components/camera/useCaptureEngine";
 import { DetailHeader } from "@/components/ui/DetailHeader";
-import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
+import { UnavailableScreen } from "@/components/UnavailableScreen";
 import { usePendingShots, useSession, useStudent } from "@/contexts/AccountContext";
 import { useSessionPolling } from "@/contexts/useSessionPolling";
 
@@ -36,20 +35,8 @@ export function CameraScreen({ navigation, route }: RootScreenProps<"Camera">) {
     if (isFinished) navigation.popTo("StudentCapture", { sessionId, studentId });
   }, [isFinished, navigation, sessionId, studentId]);
 
-  if (!session || !student) {
-    return (
-      <Screen testID="camera-screen">
-        <DetailHeader title="Camera" />
-        <ScrollView contentContainerClassName="grow px-5">
-          <EmptyState
-            icon="person-off"
-            title="This student is no longer listed"
-            message="The school office has changed the class. Go back to see the new list."
-          />
-        </ScrollView>
-      </Screen>
-    );
-  }
+  if (!session) return <UnavailableScreen subject="session" />;
+  if (!student) return <UnavailableScreen subject="student" />;
 
   // A shot that is already saved can be answered without the camera.
   if (permission === "denied" && !pendingShot) {

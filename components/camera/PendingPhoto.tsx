@@ -1,11 +1,11 @@
 import { Image } from "expo-image";
-import { useEffect, useState } from "react";
+import { useCallback } from "react";
 import { View } from "react-native";
 
 import { mapQuad } from "@/capture/outline";
 import { useAccount } from "@/contexts/AccountContext";
+import { useAsyncValue } from "@/contexts/useAsyncValue";
 import type { PageKey } from "@/offline/types";
-import type { SourcePhoto } from "@/offline/views";
 
 import { EdgeOverlay } from "./EdgeOverlay";
 
@@ -18,14 +18,13 @@ interface PendingPhotoProps {
 /** Covers the preview with the photo that a banner asks about, which may be of an earlier sheet. */
 export function PendingPhoto({ shot: { id, sessionId }, width, height }: PendingPhotoProps) {
   const { images } = useAccount();
-  const [photo, setPhoto] = useState<SourcePhoto | null>(null);
+  const result = useAsyncValue(
+    useCallback(() => images.loadSourcePhoto({ id, sessionId }), [id, images, sessionId]),
+  );
+  // The banner can be answered without its photo.
+  if (result.status !== "loaded") return null;
 
-  useEffect(() => {
-    // The banner can be answered without its photo.
-    images.loadSourcePhoto({ id, sessionId }).then(setPhoto, () => setPhoto(null));
-  }, [id, images, sessionId]);
-
-  if (!photo) return null;
+  const photo = result.value;
   const scale = Math.min(width / photo.width, height / photo.height);
   const size = { width: photo.width * scale, height: photo.height * scale };
   const corners =

@@ -100,6 +100,17 @@ export function describeWarning(context: WarningContext): BannerContent {
       return describeOwnerQuestion(warning, context);
     case "booklet_restart":
       return describeRestart(warning, context);
+    case "confirm_filing":
+      return {
+        icon: "help",
+        title: `Keep this as page ${warning.pageNo}?`,
+        message: `The pages of ${getStudentName(session, warning.studentId)} have changed since it was taken.`,
+        choices: [
+          { label: "Keep it", onPress: () => answerShot({ kind: "confirm_filing" }) },
+          { label: "Choose someone else", onPress: () => context.pickStudent([]) },
+          { label: "Discard photo", onPress: context.discardShot },
+        ],
+      };
     case "duplicate":
       return describeDuplicate(warning, context);
   }
