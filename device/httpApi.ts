@@ -14,7 +14,6 @@ import { remoteSessionSchema, sessionListSchema } from "@/contract/sessions";
 import {
   ApiError,
   type CaptureKey,
-  type ConditionalResponse,
   createRefusalError,
   type RequestContext,
   type SheafApi,
@@ -23,6 +22,9 @@ import {
 
 /** React Native streams a `{ uri }` part from disk. Android requires its `type`. */
 export type FilePart = Blob | { uri: string; name: string; type: string };
+
+/** Keeps the URL below the 8 kB that proxies allow. Further sessions are downloaded in full. */
+const MAX_KNOWN_REVISIONS = 200;
 
 const DEFAULT_TIMEOUTS = {
   /** A request with a small body and a small response. */
@@ -95,17 +97,6 @@ export function createHttpApi(options: HttpApiOptions): SheafApi {
     }
   }
 
-  async function getIfChanged<Body>(
-    context: RequestContext,
-    url: string,
-    etag: string | null,
-    schema: ZodType<Body>,
-  ): Promise<ConditionalResponse<Body>> {
-    const response = await sendTransfer(context, { url, headers: { "If-None-Match": etag } });
-    if (response.status === 304 && etag !== null) return null;
-    return { body: parseBody(response, schema), etag: response.headers.etag ?? null };
-  }
-
   async function putAcknowledged(context: RequestContext, url: string, id: string, data: object) {
     const response = await sendRequest(context, { method: "PUT", url, data });
     if (parseBody(response, acknowledgementSchema).id !== id) throw createResponseError(response);
@@ -122,10 +113,18 @@ export function createHttpApi(options: HttpApiOptions): SheafApi {
       if (response.status !== 204) throw createResponseError(response);
     },
 
-    listSessions: (context, etag) => getIfChanged(context, "/sessions", etag, sessionListSchema),
+    async listSessions(context, knownRevisions) {
+      const known = knownRevisions.slice(0, MAX_KNOWN_REVISIONS).join(",") || undefined;
+      const response = await sendTransfer(context, { url: "/sessions", params: { known } });
+      return parseBody(response, sessionListSchema);
+    },
 
-    getSession: (context, sessionId, etag) =>
-      getIfChanged(context, getSessionPath(sessionId), etag, remoteSessionSchema),
+    async getSession(context, sessionId, knownRevision) {
+      const headers = knownRevision === null ? {} : { "If-None-Match": `"${knownRevision}"` };
+      const response = await sendTransfer(context, { url: getSessionPath(sessionId), headers });
+      if (response.status === 304 && knownRevision !== null) return null;
+      return parseBody(response, remoteSessionSchema);
+    },
 
     async uploadPage(context, request) {
       const data = buildUploadForm(request.fields, await createFilePart(request.filePath));

@@ -32,22 +32,18 @@ export interface UploadRequest extends StudentKey {
   onProgress?: (fraction: number) => void;
 }
 
-/** Null if the resource still matches the ETag that was sent. */
-export type ConditionalResponse<Body> = { body: Body; etag: string | null } | null;
-
 /** The platform's API. Every method rejects with an `ApiError`. */
 export interface SheafApi {
   exchangeGrant(exchange: GrantExchange): Promise<Credentials>;
   revokeToken(context: RequestContext): Promise<void>;
-  listSessions(
-    context: RequestContext,
-    etag: string | null,
-  ): Promise<ConditionalResponse<SessionList>>;
+  /** Leaves the sessions whose revision is in `knownRevisions` out of `sessions`. */
+  listSessions(context: RequestContext, knownRevisions: string[]): Promise<SessionList>;
+  /** Resolves to null if the session is still at `knownRevision`. */
   getSession(
     context: RequestContext,
     sessionId: string,
-    etag: string | null,
-  ): Promise<ConditionalResponse<RemoteSession>>;
+    knownRevision: string | null,
+  ): Promise<RemoteSession | null>;
   uploadPage(context: RequestContext, request: UploadRequest): Promise<Receipt>;
   getPageHistory(context: RequestContext, key: StudentKey): Promise<PageHistory>;
   downloadImage(context: RequestContext, key: CaptureKey, size: ImageSize): Promise<Uint8Array>;

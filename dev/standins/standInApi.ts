@@ -75,7 +75,8 @@ export function createStandInApi(options: StandInApiOptions): StandInApi {
     }
 
     const repeatIds = [...session.captures.values()]
-      .filter((c) => c.studentId === studentId && c.pageNo === pageNo && c.sha256 === sha256)
+      .filter((capture) => capture.studentId === studentId && capture.pageNo === pageNo)
+      .filter((capture) => capture.sha256 === sha256)
       .map((capture) => capture.id);
     const id = fields.captureId ?? repeatIds[0] ?? crypto.createUuid();
     if (!repeatIds.includes(id)) {
@@ -118,18 +119,22 @@ export function createStandInApi(options: StandInApiOptions): StandInApi {
       revokedTokens.add(token);
     },
 
-    async listSessions(context, knownEtag) {
+    async listSessions(context, knownRevisions) {
       const userId = authenticateUser(context);
-      const assigned = [...sessions.values()].filter((s) => s.office.teacherIds.includes(userId));
-      const etag = `"${assigned.map((session) => session.revision).join("+")}"`;
-      if (etag === knownEtag) return null;
-      return { etag, body: { sessions: assigned.map((session) => session.buildRemoteSession()) } };
+      const assigned = [...sessions.values()].filter(({ office }) =>
+        office.teacherIds.includes(userId),
+      );
+      return {
+        sessionIds: assigned.map(({ definition }) => definition.id),
+        sessions: assigned
+          .filter(({ revision }) => !knownRevisions.includes(revision))
+          .map((session) => session.buildRemoteSession()),
+      };
     },
 
-    async getSession(context, sessionId, knownEtag) {
+    async getSession(context, sessionId, knownRevision) {
       const session = authorizeSession(context, { sessionId });
-      const etag = `"${session.revision}"`;
-      return etag === knownEtag ? null : { etag, body: session.buildRemoteSession() };
+      return session.revision === knownRevision ? null : session.buildRemoteSession();
     },
 
     async uploadPage(context, request) {

@@ -91,6 +91,7 @@ export class StandInSession {
     const inactiveIds = this.getInactiveIds();
     return {
       id,
+      revision: this.revision,
       dueAt: getDemoDueDate(this.definition, this.createdAt).toISOString(),
       updatedAt: this.createdAt.toISOString(),
       isClosed: this.office.isClosed,

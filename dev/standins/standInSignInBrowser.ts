@@ -1,3 +1,4 @@
+import { APP_REDIRECT_URI } from "@/contract/auth";
 import { DEMO_USERS } from "@/dev/demo/demoSchool";
 import type { SignInBrowser } from "@/offline/ports";
 
@@ -12,7 +13,7 @@ export function createStandInSignInBrowser(
 ): StandInSignInBrowser {
   let email = initialEmail;
   return {
-    redirectUri: "sheaf://sign-in",
+    redirectUri: APP_REDIRECT_URI,
     setEmail(nextEmail) {
       email = nextEmail.trim().toLowerCase();
     },

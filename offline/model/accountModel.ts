@@ -40,8 +40,8 @@ export class AccountModel {
   readonly shots = new Map<string, ShotRow>();
   readonly captures = new Map<string, CaptureRow>();
   readonly jobs = new Map<string, JobRow>();
-  /** Cleared when a sync request starts, so its response may not include these jobs. */
-  readonly jobIdsDoneSinceSync = new Set<string>();
+  /** Jobs that ended after the latest sync began, which its response may therefore lack. */
+  readonly unsyncedJobIds = new Set<string>();
   /** The measured upload rate. */
   secondsPerPage: number | null = null;
 
@@ -141,7 +141,7 @@ export class AccountModel {
 
   private putJob(job: JobRow): void {
     this.jobs.set(job.id, job);
-    if (job.state === "done") this.jobIdsDoneSinceSync.add(job.id);
+    if (job.state === "done") this.unsyncedJobIds.add(job.id);
     if (job.state === "failed") this.failedJobs.set(job.id, job);
     else this.failedJobs.delete(job.id);
     if (job.kind !== "page") this.getSession(job.sessionId).putMarkJob(job);
@@ -151,6 +151,7 @@ export class AccountModel {
     const job = this.jobs.get(id);
     this.jobs.delete(id);
     this.failedJobs.delete(id);
+    this.unsyncedJobIds.delete(id);
     if (job && job.kind !== "page") this.getSession(job.sessionId).deleteMarkJob(job);
   }
 

@@ -1,12 +1,74 @@
 import type { RemoteSession, RemoteStudent } from "@/contract/sessions";
+import type { AccountContext } from "@/offline/accountContext";
 import type { AccountModel } from "@/offline/model/accountModel";
 import type { JobRow } from "@/offline/storage/rows";
+import { isUploadExpired } from "@/rules/retention";
+import { isRefusalResolved, MAX_AUTOMATIC_ATTEMPTS } from "@/rules/retry";
 
-/**
- * Lists the done jobs whose effect `session` lacks although it was requested after they ended. That
- * happens if the server was restored from a backup.
- */
-export function listJobsLostByServer(model: AccountModel, session: RemoteSession): JobRow[] {
+export interface SessionUpdate {
+  /** Null if the request covered every session. */
+  onlySessionId: string | null;
+  changedSessionIds: string[];
+}
+
+/** The jobs that had ended when a sync request began. Its response says nothing of later ones. */
+interface JobSnapshot {
+  failedJobs: JobRow[];
+  doneJobIds: string[];
+}
+
+export function takeJobSnapshot(model: AccountModel): JobSnapshot {
+  return { failedJobs: model.listFailedJobs(), doneJobIds: [...model.unsyncedJobIds] };
+}
+
+/** Compares ended jobs with the sessions that were just synced, and returns those to send again. */
+export function reconcileJobs(
+  model: AccountModel,
+  snapshot: JobSnapshot,
+  { onlySessionId, changedSessionIds }: SessionUpdate,
+): JobRow[] {
+  const isSynced = (sessionId: string) => onlySessionId === null || onlySessionId === sessionId;
+  const sessionIdsToVerify = new Set(changedSessionIds);
+  for (const job of snapshot.doneJobIds.flatMap((id) => model.jobs.get(id) ?? [])) {
+    if (!isSynced(job.sessionId)) continue;
+    model.unsyncedJobIds.delete(job.id);
+    sessionIdsToVerify.add(job.sessionId);
+  }
+
+  return model
+    .listAssignedSessions()
+    .filter((session) => isSynced(session.id))
+    .flatMap((session) => [
+      ...listResolvedRefusals(model, snapshot, session),
+      ...(sessionIdsToVerify.has(session.id) ? listJobsLostByServer(model, session) : []),
+    ]);
+}
+
+/** Deletes the rows of expired uploads. The cached sessions hold all that the grid needs of them. */
+export function deleteExpiredRows(context: AccountContext): Promise<void> {
+  const { model, ports, writeLock } = context;
+  return writeLock.runExclusive(async () => {
+    const now = ports.clock.getWallTime();
+    const ids = [...model.jobs.values()]
+      .filter((job) => isUploadExpired(job.doneAt, now) && !model.unsyncedJobIds.has(job.id))
+      .map((job) => job.id);
+    if (ids.length > 0) await context.commitChanges({ deletedCaptureIds: ids, deletedJobIds: ids });
+  });
+}
+
+/** The attempt limit ends the loop if the server keeps refusing what its session list allows. */
+function listResolvedRefusals(model: AccountModel, snapshot: JobSnapshot, session: RemoteSession) {
+  return snapshot.failedJobs.filter(
+    (job) =>
+      job.sessionId === session.id &&
+      job === model.jobs.get(job.id) &&
+      job.attempts < MAX_AUTOMATIC_ATTEMPTS &&
+      isRefusalResolved(job, session),
+  );
+}
+
+/** Lists done jobs whose effect `session` lacks, as after the server is restored from a backup. */
+function listJobsLostByServer(model: AccountModel, session: RemoteSession): JobRow[] {
   const inactiveIds = new Set(session.inactiveCaptureIds);
   const sessionModel = model.getSession(session.id);
   return session.students.flatMap((student) =>
@@ -18,7 +80,7 @@ export function listJobsLostByServer(model: AccountModel, session: RemoteSession
     ].filter(
       (job) =>
         job.state === "done" &&
-        !model.jobIdsDoneSinceSync.has(job.id) &&
+        !model.unsyncedJobIds.has(job.id) &&
         !isJobReflected(job, student, inactiveIds),
     ),
   );

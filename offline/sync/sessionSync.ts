@@ -1,10 +1,16 @@
 import type { RemoteSession } from "@/contract/sessions";
 import type { AccountContext } from "@/offline/accountContext";
 import { ApiError } from "@/offline/api";
-import { Mutex } from "@/offline/async";
+import { ignoreError, Mutex } from "@/offline/async";
 import type { Unsubscribe } from "@/offline/ports";
 import type { UploadQueue } from "@/offline/queue/uploadQueue";
-import { isRefusalResolved } from "@/rules/retry";
+
+import {
+  deleteExpiredRows,
+  reconcileJobs,
+  type SessionUpdate,
+  takeJobSnapshot,
+} from "./reconciliation";
 
 const POLL_INTERVAL_MS = 3_000;
 
@@ -17,8 +23,8 @@ interface Watch {
 export class SessionSync {
   private readonly mutex = new Mutex();
   private readonly watches = new Map<string, Watch>();
-  private readonly etags = new Map<string, string | null>();
   private queuedListSync: Promise<void> | null = null;
+  private hasDeletedExpiredRows = false;
 
   constructor(
     private readonly context: AccountContext,
@@ -63,15 +69,13 @@ export class SessionSync {
     );
   }
 
-  /** `fetchSessions` resolves to the ids of the sessions that are now up to date. */
-  private runSync(fetchSessions: () => Promise<string[]>): Promise<void> {
+  private runSync(fetchUpdate: () => Promise<SessionUpdate>): Promise<void> {
     const { model, ports } = this.context;
     return this.mutex.runExclusive(async () => {
-      // Only a response to a request that began after a refusal can show that its cause is gone.
-      const failedJobs = new Set(model.listFailedJobs());
-      let sessionIds: string[];
+      const snapshot = takeJobSnapshot(model);
+      let update: SessionUpdate;
       try {
-        sessionIds = await fetchSessions();
+        update = await fetchUpdate();
       } catch (error) {
         const isUnreachable = error instanceof ApiError && error.kind === "network";
         model.publishState({ syncError: isUnreachable ? "unreachable" : "server_error" });
@@ -79,58 +83,54 @@ export class SessionSync {
       }
       model.publishState({ syncError: null, lastSyncedAt: ports.clock.getWallTime() });
 
-      if (failedJobs.size === 0) return;
-      await this.queue.requeueFailedJobs((job) => {
-        const { remote } = model.getSession(job.sessionId);
-        const isCurrent = failedJobs.has(job) && sessionIds.includes(job.sessionId);
-        return isCurrent && remote !== null && isRefusalResolved(job, remote);
-      });
+      const jobsToResend = reconcileJobs(model, snapshot, update);
+      if (jobsToResend.length > 0) {
+        await this.queue.requeueJobs(jobsToResend);
+      } else if (update.onlySessionId === null && !this.hasDeletedExpiredRows) {
+        this.hasDeletedExpiredRows = true;
+        await deleteExpiredRows(this.context).catch(ignoreError);
+      }
     });
   }
 
-  private async fetchSessionList(): Promise<string[]> {
+  private async fetchSessionList(): Promise<SessionUpdate> {
     const { context } = this;
-    const response = await context.sendRequest((request) =>
-      context.ports.api.listSessions(request, this.etags.get("") ?? null),
+    const knownRevisions = context.model.listAssignedSessions().map(({ revision }) => revision);
+    const { sessions, sessionIds } = await context.sendRequest((request) =>
+      context.ports.api.listSessions(request, knownRevisions),
     );
-    if (response) {
-      const { sessions } = response.body;
-      await this.storeSessions(
-        sessions,
-        sessions.map(({ id }) => id),
-      );
-      this.etags.set("", response.etag);
-    }
-    return this.listAssignedIds();
+    await this.storeSessions(sessions, sessionIds);
+    return { onlySessionId: null, changedSessionIds: sessions.map(({ id }) => id) };
   }
 
-  private async fetchSession(sessionId: string): Promise<string[]> {
+  private async fetchSession(sessionId: string): Promise<SessionUpdate> {
     const { context } = this;
-    if (!this.listAssignedIds().includes(sessionId)) return this.fetchSessionList();
+    const assignedSessions = context.model.listAssignedSessions();
+    const known = assignedSessions.find(({ id }) => id === sessionId);
+    if (!known) return this.fetchSessionList();
+
+    let session: RemoteSession | null;
     try {
-      const response = await context.sendRequest((request) =>
-        context.ports.api.getSession(request, sessionId, this.etags.get(sessionId) ?? null),
+      session = await context.sendRequest((request) =>
+        context.ports.api.getSession(request, sessionId, known.revision),
       );
-      if (response) {
-        await this.storeSessions([response.body], this.listAssignedIds());
-        this.etags.set(sessionId, response.etag);
-      }
-      return [sessionId];
     } catch (error) {
       if (error instanceof ApiError && error.kind === "refused") return this.fetchSessionList();
       throw error;
     }
+    if (!session) return { onlySessionId: sessionId, changedSessionIds: [] };
+
+    const assignedIds = assignedSessions.map(({ id }) => id);
+    await this.storeSessions([session], assignedIds);
+    return { onlySessionId: sessionId, changedSessionIds: [sessionId] };
   }
 
-  private listAssignedIds(): string[] {
-    return this.context.model.listAssignedSessions().map(({ id }) => id);
-  }
-
-  private storeSessions(changedSessions: RemoteSession[], sessionIds: string[]): Promise<void> {
-    const { model, ports, repository, writeLock } = this.context;
+  private storeSessions(changedSessions: RemoteSession[], assignedIds: string[]): Promise<void> {
+    const { model, ports, repository, signal, writeLock } = this.context;
     return writeLock.runExclusive(async () => {
-      await repository.saveSessions(changedSessions, sessionIds, ports.clock.getWallTime());
-      model.applySessions(changedSessions, sessionIds);
+      if (signal.aborted) throw new ApiError("network", "The account is signed out");
+      await repository.saveSessions(changedSessions, assignedIds, ports.clock.getWallTime());
+      model.applySessions(changedSessions, assignedIds);
     });
   }
 }
