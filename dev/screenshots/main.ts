@@ -1,0 +1,89 @@
+// Usage: npm run screenshots -- [--tour NAME]... [--variant NAME]...
+// Writes every state in every variant, and their contact sheets, to out/screenshots/.
+
+import { rm } from "node:fs/promises";
+import path from "node:path";
+import { parseArgs } from "node:util";
+
+import type { Page } from "playwright-core";
+
+import { serveWebApp } from "@/dev/harness/webApp";
+import { REPOSITORY_ROOT } from "@/dev/start/expoCli";
+
+import { writeContactSheets } from "./contactSheet";
+import { runTour, TOUR_NAMES } from "./runTour";
+import { applyVariant, DEFAULT_VARIANT, type Variant, VARIANTS } from "./variants";
+
+const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, "out/screenshots");
+const IMAGE_LOAD_DELAY_MS = 800;
+const LAYOUT_DELAY_MS = 250;
+
+function selectNames<Name extends string>(
+  availableNames: Name[],
+  requestedNames: string[] = availableNames,
+): Name[] {
+  const unknownName = requestedNames.find((name) => !availableNames.includes(name as Name));
+  if (unknownName !== undefined)
+    throw new RangeError(
+      `Unknown name "${unknownName}". Expected one of: ${availableNames.join(", ")}`,
+    );
+  return availableNames.filter((name) => requestedNames.includes(name));
+}
+
+function getImagePath(variant: Variant, stateName: string): string {
+  return path.join(OUTPUT_DIRECTORY, variant.name, `${stateName}.png`);
+}
+
+async function main(): Promise<void> {
+  const { values } = parseArgs({
+    options: {
+      tour: { type: "string", multiple: true },
+      variant: { type: "string", multiple: true },
+    },
+  });
+  const tourNames = selectNames(TOUR_NAMES, values.tour);
+  const variantNames = selectNames(
+    VARIANTS.map(({ name }) => name),
+    values.variant,
+  );
+  const variants = VARIANTS.filter(({ name }) => variantNames.includes(name));
+  const stateNames: string[] = [];
+
+  async function captureVariants(page: Page, stateName: string): Promise<void> {
+    await page.waitForTimeout(IMAGE_LOAD_DELAY_MS);
+    for (const variant of variants) {
+      await applyVariant(page, variant);
+      await page.waitForTimeout(LAYOUT_DELAY_MS);
+      await page.screenshot({ path: getImagePath(variant, stateName) });
+    }
+    await applyVariant(page, DEFAULT_VARIANT);
+    stateNames.push(stateName);
+    console.log(stateName);
+  }
+
+  await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
+  const webApp = await serveWebApp();
+  try {
+    for (const tourName of tourNames) {
+      await runTour(tourName, {
+        appUrl: webApp.url,
+        contextOptions: { deviceScaleFactor: 2 },
+        onState: captureVariants,
+      });
+    }
+  } finally {
+    await webApp.stop();
+    for (const variant of variants) {
+      await writeContactSheets(
+        stateNames.map((stateName) => getImagePath(variant, stateName)),
+        variant,
+        OUTPUT_DIRECTORY,
+      );
+    }
+  }
+  console.log(
+    `Wrote ${stateNames.length} states × ${variants.length} variants to ${OUTPUT_DIRECTORY}`,
+  );
+}
+
+void main();

@@ -1,0 +1,53 @@
+import type { BrowserContextOptions, Page } from "playwright-core";
+
+import { startServerForApp } from "@/dev/harness/appServer";
+import { openPhone } from "@/dev/harness/phone";
+
+import { seedTourSchool } from "./tourSchool";
+import { tourCamera } from "./tours/camera";
+import { tourClass } from "./tours/class";
+import { tourEdgeCases } from "./tours/edgeCases";
+import { tourFirstRun } from "./tours/firstRun";
+import { tourUploads } from "./tours/uploads";
+
+const TOURS = {
+  "first-run": tourFirstRun,
+  class: tourClass,
+  uploads: tourUploads,
+  camera: tourCamera,
+  "edge-cases": tourEdgeCases,
+};
+
+export type TourName = keyof typeof TOURS;
+export const TOUR_NAMES = Object.keys(TOURS) as TourName[];
+
+interface TourOptions {
+  appUrl: string;
+  contextOptions?: BrowserContextOptions;
+  onState(page: Page, stateName: string): Promise<void>;
+}
+
+/** Runs a tour against a server and a phone of its own. */
+export async function runTour(
+  name: TourName,
+  { appUrl, contextOptions, onState }: TourOptions,
+): Promise<void> {
+  const server = await startServerForApp(appUrl);
+  try {
+    const school = await seedTourSchool(server);
+    const phone = await openPhone({
+      appUrl,
+      serverUrl: server.url,
+      contextOptions: { reducedMotion: "reduce", ...contextOptions },
+    });
+    const recordState = async (stateName: string, expectedText: string | RegExp) => {
+      await phone.page.getByText(expectedText).filter({ visible: true }).first().waitFor();
+      await onState(phone.page, stateName);
+    };
+    await TOURS[name]({ phone, server, school, recordState }).finally(phone.close);
+    if (phone.pageErrors.length > 0)
+      throw new AggregateError(phone.pageErrors, `Uncaught errors in tour "${name}"`);
+  } finally {
+    await server.stop();
+  }
+}
