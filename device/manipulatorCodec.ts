@@ -45,6 +45,8 @@ export function createManipulatorCodec(files: CodecFiles): ImageCodec {
   }
 
   return {
+    minShrinkPixelCount: 4_000_000,
+
     async decodePhoto(photo, size) {
       if (size.width === photo.width) return decodeImage(Skia, photo.bytes);
       return decodeImage(Skia, await transcodeImage(photo.bytes, TRANSFER_QUALITY, size));

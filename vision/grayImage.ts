@@ -10,20 +10,76 @@ export function convertToGray({ data: rgba, width, height }: RgbaImage): GrayIma
   return { data, width, height };
 }
 
-/** Returns a constant-time function for the sum of a rectangle that lies inside `image`. */
-export function createAreaSum({ data, width, height }: GrayImage) {
-  const stride = width + 1;
-  const sums = new Int32Array(stride * (height + 1));
-  for (let y = 0, source = 0; y < height; y++) {
-    let rowSum = 0;
-    for (let x = 0, target = (y + 1) * stride + 1; x < width; x++, target++) {
-      rowSum += data[source++];
-      sums[target] = sums[target - stride] + rowSum;
+/** Cheaper than `convertToGray`, for images in which only dark marks matter. */
+export function extractGreen({ data: rgba, width, height }: RgbaImage): GrayImage {
+  const pixelCount = width * height;
+  const data = new Uint8Array(pixelCount);
+  for (let index = 0; index < pixelCount; index++) data[index] = rgba[4 * index + 1];
+  return { data, width, height };
+}
+
+/** Integer pixel bounds. `right` and `bottom` are exclusive. */
+export interface Box {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
+
+export function padBox({ left, top, right, bottom }: Box, padding: number): Box {
+  return {
+    left: left - padding,
+    top: top - padding,
+    right: right + padding,
+    bottom: bottom + padding,
+  };
+}
+
+/** Summarises the part of `box` that lies inside `image`. */
+export function summarizeBox({ data, width, height }: GrayImage, box: Box) {
+  const left = box.left > 0 ? box.left : 0;
+  const right = box.right < width ? box.right : width;
+  const bottom = box.bottom < height ? box.bottom : height;
+  let minimum = 255;
+  let maximum = 0;
+  let sum = 0;
+  let count = 0;
+  for (let y = box.top > 0 ? box.top : 0; y < bottom; y++) {
+    for (let index = y * width + left, end = y * width + right; index < end; index++, count++) {
+      const value = data[index];
+      if (value < minimum) minimum = value;
+      if (value > maximum) maximum = value;
+      sum += value;
     }
   }
-  return (left: number, top: number, right: number, bottom: number): number =>
-    sums[bottom * stride + right] -
-    sums[bottom * stride + left] -
-    sums[top * stride + right] +
-    sums[top * stride + left];
+  return { minimum, maximum, sum, count, mean: count === 0 ? 0 : sum / count };
+}
+
+type Extremum = "minimum" | "maximum";
+
+/**
+ * Filters each row with a sliding window and transposes the result, so two calls filter both axes.
+ * Output column `x` covers the input columns from `x + firstOffset` to `x + lastOffset`.
+ */
+export function filterRows(
+  { data, width, height }: GrayImage,
+  extremum: Extremum,
+  [firstOffset, lastOffset]: [number, number],
+  outputWidth: number,
+): GrayImage {
+  const output = new Uint8Array(outputWidth * height);
+  const isMaximum = extremum === "maximum";
+  for (let x = 0, target = 0; x < outputWidth; x++) {
+    const first = Math.min(width - 1, Math.max(0, x + firstOffset));
+    const span = Math.max(0, Math.min(width - 1, x + lastOffset)) - first;
+    for (let y = 0, start = first; y < height; y++, start += width) {
+      let result = data[start];
+      for (let index = start + span; index > start; index--) {
+        const value = data[index];
+        if (isMaximum ? value > result : value < result) result = value;
+      }
+      output[target++] = result;
+    }
+  }
+  return { data: output, width: height, height: outputWidth };
 }

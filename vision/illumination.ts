@@ -1,38 +1,10 @@
+import { filterRows } from "./grayImage";
 import type { GrayImage } from "./types";
 
 /** Dark marks narrower than this many cells (handwriting, highlighter) never count as shadow. */
 const CLOSING_CELL_COUNT = 3;
 /** From one vertex to the next, a soft shadow keeps at least this share of the light. */
 const MIN_SHADOW_STEP = 0.955;
-
-type Extremum = "minimum" | "maximum";
-
-/**
- * Filters each row with a sliding window and transposes the result, so two calls filter both axes.
- * Output column `x` covers the input columns from `x + firstOffset` to `x + lastOffset`.
- */
-function filterRows(
-  { data, width, height }: GrayImage,
-  extremum: Extremum,
-  [firstOffset, lastOffset]: [number, number],
-  outputWidth: number,
-): GrayImage {
-  const output = new Uint8Array(outputWidth * height);
-  const isMaximum = extremum === "maximum";
-  for (let x = 0, target = 0; x < outputWidth; x++) {
-    const first = Math.min(width - 1, Math.max(0, x + firstOffset));
-    const span = Math.max(0, Math.min(width - 1, x + lastOffset)) - first;
-    for (let y = 0, start = first; y < height; y++, start += width) {
-      let result = data[start];
-      for (let index = start + span; index > start; index--) {
-        const value = data[index];
-        if (isMaximum ? value > result : value < result) result = value;
-      }
-      output[target++] = result;
-    }
-  }
-  return { data: output, width: height, height: outputWidth };
-}
 
 /**
  * A morphological closing, evaluated at the cells' corners. It removes narrow dark marks and keeps

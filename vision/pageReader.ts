@@ -36,7 +36,7 @@ async function encodePage(skia: SkiaApi, codec: ImageCodec, page: SkImage): Prom
 async function renderPage(images: PhotoImages, codec: ImageCodec, geometry: PageGeometry) {
   const { skia, reduced, photoSize } = images;
   const overview = createPageOverview(
-    createPageSampler(skia, reduced, photoSize),
+    createPageSampler(skia, [reduced], photoSize),
     resolveGeometry(geometry, photoSize),
   );
   const page = await renderCleanPage(skia, await images.loadFull(), photoSize, overview);

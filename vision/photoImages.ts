@@ -9,8 +9,6 @@ import type { Size } from "./types";
 const REDUCED_LONG_SIDE = 800;
 /** Twice the stored page. A larger photo would only cost memory. */
 const FULL_LONG_SIDE = 4096;
-/** Up to this size, one decode and a Skia downscale are faster than a second decode. */
-const MAX_SINGLE_DECODE_PIXEL_COUNT = 4_000_000;
 
 /** The decoded versions of one photo. */
 export interface PhotoImages {
@@ -46,7 +44,7 @@ export async function loadPhotoImages(
 
   const reducedSize = limitSize(photo, REDUCED_LONG_SIDE);
   const reduced =
-    photo.width * photo.height <= MAX_SINGLE_DECODE_PIXEL_COUNT
+    photo.width * photo.height < codec.minShrinkPixelCount
       ? scaleImage(skia, await loadFull(), reducedSize)
       : await codec.decodePhoto(photo, reducedSize);
 

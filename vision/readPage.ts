@@ -1,58 +1,87 @@
-import { formatMarker } from "@/rules/marker";
+import { QUALITY_FLAGS, type QualityFlag } from "@/rules/flags";
 
+import { createColorReader } from "./colorReader";
 import { findPageOutline, OUTLINE_FRAME_LONG_SIDE } from "./edges/findPageOutline";
 import type { OutlineEffort } from "./edges/types";
-import { convertToGray } from "./grayImage";
-import { readMarkers } from "./marker/readMarkers";
-import { getBytePercentile, limitSize } from "./math";
-import { createOutlineGeometry } from "./outlineGeometry";
+import { readFooter } from "./footer/readFooter";
+import { createFooterSampler } from "./footerSampler";
+import { extractGreen } from "./grayImage";
+import { readMarker } from "./marker/readMarker";
+import { limitSize } from "./math";
+import { addSafetyMargins, createOutlineGeometry } from "./outlineGeometry";
 import { createFrameGeometry, orientGeometry } from "./pageGeometry";
 import { createPageOverview } from "./pageOverview";
 import type { PhotoImages } from "./photoImages";
+import { detectBlur } from "./quality/blur";
+import { detectCutOff } from "./quality/cutOff";
+import { detectGlare } from "./quality/glare";
+import { detectOcclusion } from "./quality/occlusion";
+import { samplePageSurface } from "./quality/surface";
 import { getImageSize, readPixels, readScaledPixels } from "./skia/images";
 import { createPageSampler } from "./skia/sampler";
 import type { PageReading, PreviewReading } from "./types";
 
+/** Enough for the hands-free trigger to compare handwriting between two sheets. */
+const PREVIEW_FRAME_LONG_SIDE = 512;
+
 function locatePage({ skia, reduced, photoSize }: PhotoImages, effort: OutlineEffort) {
-  const frame = readScaledPixels(
-    skia,
-    reduced,
-    limitSize(photoSize, OUTLINE_FRAME_LONG_SIDE[effort]),
-  );
+  const frameSize = limitSize(photoSize, OUTLINE_FRAME_LONG_SIDE[effort]);
+  const frame = readScaledPixels(skia, reduced, frameSize);
   const detail = readPixels(reduced, getImageSize(reduced));
   const outline = findPageOutline({ photoSize, frame, detail, effort });
   const geometry = outline
     ? createOutlineGeometry(outline, photoSize)
     : createFrameGeometry(photoSize);
-  return { frame, outline, geometry };
+
+  const readColor = createColorReader(detail, photoSize);
+  const surface = samplePageSurface(geometry, readColor);
+  // Without an outline, a wooden desk could not be told from a hand.
+  const isOccluded = outline !== null && detectOcclusion(surface, readColor);
+  return { outline, geometry, readColor, isOccluded, brightness: surface.paper.level / 255 };
 }
 
 export function readPreview(images: PhotoImages): PreviewReading {
-  const { frame, outline } = locatePage(images, "preview");
-  const gray = convertToGray(frame);
-  return {
-    corners: outline?.corners ?? null,
-    brightness: getBytePercentile(gray.data, 0.8) / 255,
-    isOccluded: false,
-    frame: gray,
-  };
+  const { outline, brightness, isOccluded } = locatePage(images, "preview");
+  const frameSize = limitSize(images.photoSize, PREVIEW_FRAME_LONG_SIDE);
+  const frame = extractGreen(readScaledPixels(images.skia, images.reduced, frameSize));
+  return { corners: outline && outline.corners, brightness, isOccluded, frame };
+}
+
+/** The steps that need only the reduced image. They run while the codec decodes the full one. */
+async function surveyPage(images: PhotoImages) {
+  const page = locatePage(images, "shot");
+  const samplePage = createPageSampler(images.skia, [images.reduced], images.photoSize);
+  return { ...page, overview: createPageOverview(samplePage, page.geometry) };
 }
 
 export async function readPage(images: PhotoImages): Promise<PageReading> {
   const { skia, reduced, photoSize } = images;
-  const { outline, geometry } = locatePage(images, "shot");
-  const overview = createPageOverview(createPageSampler(skia, reduced, photoSize), geometry);
-  const sampleFull = createPageSampler(skia, await images.loadFull(), photoSize);
-  const markers = readMarkers(sampleFull, overview);
-  const hasConflictingMarkers = new Set(markers.map(({ marker }) => formatMarker(marker))).size > 1;
-  const upright = orientGeometry(geometry, markers[0]?.topSideIndex ?? 0);
+  const [full, page] = await Promise.all([images.loadFull(), surveyPage(images)]);
+  const { outline, geometry, overview } = page;
+  const samplePage = createPageSampler(skia, [reduced, full], photoSize);
+
+  const { marker, hasConflictingMarkers, topSideIndex } = readMarker(samplePage, overview);
+  const footerResult =
+    topSideIndex === null
+      ? readFooter(createFooterSampler(samplePage, geometry, outline !== null))
+      : null;
+  const uprightGeometry = orientGeometry(
+    outline ? addSafetyMargins(geometry, page.readColor) : geometry,
+    topSideIndex ?? footerResult?.topLeftIndex ?? 0,
+  );
+
+  const hasDefect: Record<QualityFlag, boolean> = {
+    blurred: detectBlur(samplePage, overview),
+    glare: detectGlare(overview),
+    cut_off: outline !== null && detectCutOff(outline, overview, photoSize),
+  };
   return {
-    corners: outline && upright.corners,
-    geometry: upright,
-    marker: hasConflictingMarkers ? null : (markers[0]?.marker ?? null),
+    corners: outline && uprightGeometry.corners,
+    geometry: uprightGeometry,
+    marker,
     hasConflictingMarkers,
-    footer: null,
-    qualityFlags: [],
-    isOccluded: false,
+    footer: marker || hasConflictingMarkers ? null : (footerResult?.footer ?? null),
+    qualityFlags: QUALITY_FLAGS.filter((flag) => hasDefect[flag]),
+    isOccluded: page.isOccluded,
   };
 }

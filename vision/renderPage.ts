@@ -6,13 +6,17 @@ import type { PageOverview } from "./pageOverview";
 import type { SkiaApi } from "./skia/api";
 import { createSurface } from "./skia/images";
 import { createGridPositions, drawMesh, type GrayTransform } from "./skia/mesh";
-import type { GrayImage, Point, Size } from "./types";
+import type { Size } from "./types";
 
 const PAGE_LONG_SIDE = 2000;
 
-/** The reflectances, relative to blank paper, that become white and black. Linear in between. */
-const WHITE_POINT = 0.97;
-const BLACK_POINT = 0.35;
+/** The reflectances, relative to blank paper, that become white and black. */
+const WHITE_POINT = 0.985;
+const BLACK_POINT = 0.2;
+/** Doubles the contrast of light marks such as pencil, and leaves dark tones distinct. */
+const MIDTONE = 0.18;
+/** Caps the correction for sensor noise, so that a densely written page cannot inflate it. */
+const MAX_NOISE_COVERAGE = 0.04;
 /** The deepest shadow that is lifted to white, relative to the brightest paper. */
 const MIN_RELATIVE_ILLUMINATION = 0.2;
 
@@ -30,7 +34,7 @@ const GRAY_COLORS: SkColor[] = Array.from({ length: 256 }, (_, level) => {
  * Dividing by the illumination is split in two, because a vertex colour cannot exceed 1: the colours
  * dim the whole page to its darkest level, and the gray transform lifts that level to white.
  */
-function createLightCorrection({ data }: GrayImage): {
+function createLightCorrection({ illumination: { data }, ink }: PageOverview): {
   colors: SkColor[];
   grayTransform: GrayTransform;
 } {
@@ -46,15 +50,17 @@ function createLightCorrection({ data }: GrayImage): {
   for (let index = 0, count = data.length; index < count; index++) {
     colors.push(colorByLevel[data[index]]);
   }
-  const contrast = 1 / (WHITE_POINT - BLACK_POINT);
+  // Noise raises the illumination estimate, which shows as ink coverage in blank cells.
+  const noiseCoverage = Math.min(MAX_NOISE_COVERAGE, getBytePercentile(ink.data, 0.25) / 255);
+  const contrast = 1 / (WHITE_POINT - noiseCoverage - BLACK_POINT);
   return {
     colors,
-    grayTransform: { gain: (contrast * 255) / darkestLevel, offset: -contrast * BLACK_POINT },
+    grayTransform: {
+      gain: (contrast * 255) / darkestLevel,
+      offset: -contrast * BLACK_POINT,
+      midtone: MIDTONE,
+    },
   };
-}
-
-function hasPointOutside(points: Point[], { width, height }: Size): boolean {
-  return points.some(({ x, y }) => x < -1 || y < -1 || x > width + 1 || y > height + 1);
 }
 
 function yieldToEventLoop(): Promise<void> {
@@ -66,13 +72,14 @@ export async function renderCleanPage(
   skia: SkiaApi,
   image: SkImage,
   photoSize: Size,
-  { geometry, illumination }: PageOverview,
+  overview: PageOverview,
 ): Promise<SkImage> {
+  const { geometry, illumination } = overview;
   const size = createSize(geometry.aspectRatio, PAGE_LONG_SIDE);
   const cellCount = { width: illumination.width - 1, height: illumination.height - 1 };
   const positions = createGridPositions(size, cellCount);
   const photoPoints = projectGrid(geometry, WHOLE_PAGE, cellCount);
-  const { colors, grayTransform } = createLightCorrection(illumination);
+  const { colors, grayTransform } = createLightCorrection(overview);
 
   const surface = createSurface(skia, size);
   try {
@@ -89,8 +96,7 @@ export async function renderCleanPage(
         photoPoints: photoPoints.slice(start, end),
         colors: colors.slice(start, end),
       };
-      const isClippedToPhoto = hasPointOutside(band.photoPoints, photoSize);
-      drawMesh(skia, canvas, band, { image, photoSize, grayTransform, isClippedToPhoto });
+      drawMesh(skia, canvas, band, { image, photoSize, grayTransform, isClippedToPhoto: true });
 
       if (performance.now() - sliceStartMs >= TIME_SLICE_MS) {
         await yieldToEventLoop();

@@ -21,6 +21,8 @@ async function decodePixels(bytes: Uint8Array, { width, height }: Size): Promise
 /** Replaces expo-image-manipulator, which cannot run in Node. */
 export function createSharpCodec(skia: SkiaApi): ImageCodec {
   return {
+    minShrinkPixelCount: 0,
+
     async decodePhoto({ bytes }, { width, height }) {
       const pixels = await decodePixels(bytes, { width, height });
       const info = { width, height, colorType: COLOR_RGBA_8888, alphaType: ALPHA_OPAQUE };

@@ -1,72 +1,87 @@
-import { createAreaSum } from "@/vision/grayImage";
+import { type Box, filterRows, padBox, summarizeBox } from "@/vision/grayImage";
 import type { GrayImage } from "@/vision/types";
 
-/** A 16 mm code covers at least this many whole cells in each direction. */
-const CORE_CELL_COUNT = 4;
-/** Half of a code is ink, so this coverage (of 255) admits ink only 10% darker than the paper. */
-const MIN_COVERAGE = 12;
+/** Of 255. Half of a code is ink, so this admits a code only 15% darker than the paper. */
+const MIN_CELL_COVERAGE = 9;
+/** A box grows while the next row or column has this share of its coverage. */
+const MIN_GROWTH_COVERAGE = 0.5;
+/** In cells. The upper bound is a 54 mm code. */
+const MIN_SIDE = 4;
+const MAX_SIDE = 18;
 
-/** A square of the page that may hold a QR code, in cells of the ink grid. */
+/** A part of the page that may hold a QR code. */
 export interface CodeCandidate {
-  centerX: number;
-  centerY: number;
-  side: number;
+  /** In cells of the ink grid. */
+  box: Box;
   /** The mean ink coverage, from 0 to 1. */
   coverage: number;
+  /** From 0 to 1. */
   score: number;
 }
 
+/** Returns the cells at the centre of a fully inked 3×3 block, the darkest first. */
+function findSeedCells(ink: GrayImage): number[] {
+  const erodeRows = (image: GrayImage) => filterRows(image, "minimum", [-1, 1], image.width);
+  const { data } = erodeRows(erodeRows(ink));
+  const seeds: number[] = [];
+  for (let index = 0, count = data.length; index < count; index++) {
+    if (data[index] >= MIN_CELL_COVERAGE) seeds.push(index);
+  }
+  return seeds.sort((a, b) => data[b] - data[a] || a - b);
+}
+
+function growBox(ink: GrayImage, x: number, y: number): Box {
+  const box = { left: x - 1, top: y - 1, right: x + 2, bottom: y + 2 };
+  const minCoverage = MIN_GROWTH_COVERAGE * summarizeBox(ink, box).mean;
+  const isInked = (left: number, top: number, right: number, bottom: number) =>
+    summarizeBox(ink, { left, top, right, bottom }).mean >= minCoverage;
+
+  let previousArea = 0;
+  for (;;) {
+    const width = box.right - box.left;
+    const height = box.bottom - box.top;
+    if (width * height === previousArea || Math.max(width, height) >= MAX_SIDE) return box;
+    previousArea = width * height;
+    if (isInked(box.left - 1, box.top, box.left, box.bottom)) box.left--;
+    if (isInked(box.left, box.top - 1, box.right, box.top)) box.top--;
+    if (isInked(box.right, box.top, box.right + 1, box.bottom)) box.right++;
+    if (isInked(box.left, box.bottom, box.right, box.bottom + 1)) box.bottom++;
+  }
+}
+
+/** The score ignores how dark the box is, so that a faded code outranks bold handwriting. */
+function createCandidate(ink: GrayImage, box: Box): CodeCandidate {
+  const shortSide = Math.min(box.right - box.left, box.bottom - box.top);
+  const longSide = Math.max(box.right - box.left, box.bottom - box.top);
+  const { mean } = summarizeBox(ink, box);
+  const core = summarizeBox(ink, padBox(box, -1));
+  // The first ring of cells straddles the code's edge. The second is its quiet zone.
+  const inner = summarizeBox(ink, padBox(box, 1));
+  const outer = summarizeBox(ink, padBox(box, 2));
+  const ringMean = (outer.sum - inner.sum) / Math.max(1, outer.count - inner.count);
+
+  const squareness = Math.min(1, (shortSide + 1) / longSide);
+  const isolation = Math.max(0, 1 - ringMean / mean);
+  const evenness = Math.min(1, 0.6 + core.minimum / core.mean);
+  const sizeFit = Math.min(1, (shortSide - 1) / MIN_SIDE);
+  return { box, coverage: core.mean / 255, score: squareness * isolation * evenness * sizeFit };
+}
+
 /**
- * At one pixel per millimetre a QR code is an evenly gray square on blank paper, whereas writing has
- * gaps between its words and lines. Returns such squares, the most likely first.
+ * On the ink grid a QR code is an evenly gray square on blank paper, whereas writing has gaps
+ * between its words and lines. Returns such squares, the most likely first.
  */
-export function findCodeCandidates(ink: GrayImage, maxCount: number): CodeCandidate[] {
-  const { data, width, height } = ink;
-  const sumArea = createAreaSum(ink);
-  const squares: CodeCandidate[] = [];
-  for (let top = 0; top + CORE_CELL_COUNT <= height; top++) {
-    for (let left = 0; left + CORE_CELL_COUNT <= width; left++) {
-      let minimum = data[top * width + left];
-      for (let side = 2; minimum >= MIN_COVERAGE && side <= 16; side++) {
-        const right = left + side;
-        const bottom = top + side;
-        if (right > width || bottom > height) break;
-        for (let step = 0; step < side; step++) {
-          minimum = Math.min(
-            minimum,
-            data[(bottom - 1) * width + left + step],
-            data[(top + step) * width + right - 1],
-          );
-        }
-        if (side < CORE_CELL_COUNT || minimum < MIN_COVERAGE) continue;
-        const mean = sumArea(left, top, right, bottom) / side ** 2;
-        const sumPadded = (pad: number) =>
-          sumArea(
-            Math.max(0, left - pad),
-            Math.max(0, top - pad),
-            Math.min(width, right + pad),
-            Math.min(height, bottom + pad),
-          );
-        const surround = (sumPadded(2) - sumPadded(1)) / (4 * side + 12);
-        squares.push({
-          centerX: left + side / 2,
-          centerY: top + side / 2,
-          side,
-          coverage: mean / 255,
-          score: (mean + minimum) / 2 - surround,
-        });
-      }
-    }
-  }
+export function findCodeCandidates(ink: GrayImage): CodeCandidate[] {
+  const { width, height } = ink;
+  const isClaimed = new Uint8Array(width * height);
   const candidates: CodeCandidate[] = [];
-  for (const square of squares.sort((a, b) => b.score - a.score)) {
-    if (candidates.length === maxCount || square.score < 8) break;
-    const isOverlapping = candidates.some(
-      ({ centerX, centerY, side }) =>
-        Math.max(Math.abs(centerX - square.centerX), Math.abs(centerY - square.centerY)) <
-        (side + square.side) / 2,
-    );
-    if (!isOverlapping) candidates.push(square);
+  for (const seed of findSeedCells(ink)) {
+    if (isClaimed[seed]) continue;
+    const box = growBox(ink, seed % width, Math.floor(seed / width));
+    for (let y = Math.max(0, box.top); y < Math.min(height, box.bottom); y++) {
+      isClaimed.fill(1, y * width + Math.max(0, box.left), y * width + Math.min(width, box.right));
+    }
+    candidates.push(createCandidate(ink, box));
   }
-  return candidates;
+  return candidates.sort((a, b) => b.score - a.score);
 }

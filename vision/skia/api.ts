@@ -18,6 +18,7 @@ export const ALPHA_UNPREMULTIPLIED: AlphaType.Unpremul = 3;
 export const BLEND_SOURCE: BlendMode.Src = 1;
 export const BLEND_SOURCE_OVER: BlendMode.SrcOver = 3;
 export const BLEND_MODULATE: BlendMode.Modulate = 13;
+export const BLEND_OVERLAY: BlendMode.Overlay = 15;
 export const COLOR_RGBA_8888: ColorType.RGBA_8888 = 4;
 export const FILTER_LINEAR: FilterMode.Linear = 1;
 export const MIPMAP_NONE: MipmapMode.None = 0;

@@ -1,9 +1,10 @@
-import type { SkCanvas, SkColor, SkImage } from "@shopify/react-native-skia";
+import type { SkCanvas, SkColor, SkColorFilter, SkImage } from "@shopify/react-native-skia";
 
 import type { Point, Size } from "@/vision/types";
 
 import {
   BLEND_MODULATE,
+  BLEND_OVERLAY,
   BLEND_SOURCE,
   BLEND_SOURCE_OVER,
   FILTER_LINEAR,
@@ -12,6 +13,7 @@ import {
   type SkiaApi,
   TILE_CLAMP,
   TILE_DECAL,
+  type TrackResource,
   VERTEX_TRIANGLES,
 } from "./api";
 
@@ -30,16 +32,24 @@ export interface Mesh {
 export interface GrayTransform {
   gain: number;
   offset: number;
+  /** Then bends the tone curve so that 0.5 becomes this level. Black and white stay as they are. */
+  midtone?: number;
 }
 
-export interface MeshTexture {
-  /** The photo, at any scale. */
-  image: SkImage;
-  photoSize: Size;
+export interface TextureOptions {
   grayTransform?: GrayTransform;
   /** Outside the photo, leave the canvas unchanged instead of repeating the photo's border. */
   isClippedToPhoto?: boolean;
 }
+
+export interface MeshTexture extends TextureOptions {
+  /** The photo, at any scale. */
+  image: SkImage;
+  photoSize: Size;
+}
+
+/** An overhang below this fraction of the photo is too narrow to show. */
+const MAX_UNCLIPPED_OVERHANG = 0.005;
 
 export function createGridPositions(size: Size, cellCount: Size): Point[] {
   const cellWidth = size.width / cellCount.width;
@@ -65,26 +75,42 @@ function createTriangleIndices({ width, height }: Size): number[] {
   return indices;
 }
 
-/** The channels weigh the same: with luma weights, yellow highlighter is as light as paper. */
-function createGrayMatrix({ gain, offset }: GrayTransform): number[] {
+function createGrayFilter(
+  skia: SkiaApi,
+  track: TrackResource,
+  { gain, offset, midtone }: GrayTransform,
+): SkColorFilter {
+  // The channels weigh the same: with luma weights, yellow highlighter is as light as paper.
   const row = [gain / 3, gain / 3, gain / 3, 0, offset];
-  return [...row, ...row, ...row, 0, 0, 0, 1, 0];
+  const linear = track(skia.ColorFilter.MakeMatrix([...row, ...row, ...row, 0, 0, 0, 1, 0]));
+  if (midtone === undefined) return linear;
+  const color = Float32Array.of(midtone, midtone, midtone, 1);
+  const curve = track(skia.ColorFilter.MakeBlend(color, BLEND_OVERLAY));
+  return track(skia.ColorFilter.MakeCompose(curve, linear));
+}
+
+function extendsBeyondPhoto({ photoPoints, cellCount }: Mesh, { width, height }: Size): boolean {
+  const lastIndex = photoPoints.length - 1;
+  const limit = 0.5 + MAX_UNCLIPPED_OVERHANG;
+  return [0, cellCount.width, lastIndex - cellCount.width, lastIndex]
+    .map((index) => photoPoints[index])
+    .some(({ x, y }) => Math.abs(x / width - 0.5) > limit || Math.abs(y / height - 0.5) > limit);
 }
 
 export function drawMesh(skia: SkiaApi, canvas: SkCanvas, mesh: Mesh, texture: MeshTexture): void {
-  const { image, photoSize, grayTransform, isClippedToPhoto } = texture;
+  const { image, photoSize, grayTransform } = texture;
+  // Decal tiling halves Skia's speed, so it is used only where it changes the result.
+  const isClipped = texture.isClippedToPhoto && extendsBeyondPhoto(mesh, photoSize);
   runInScope((track) => {
     const imageToPhoto = track(skia.Matrix());
     imageToPhoto.scale(photoSize.width / image.width(), photoSize.height / image.height());
-    const tileMode = isClippedToPhoto ? TILE_DECAL : TILE_CLAMP;
+    const tileMode = isClipped ? TILE_DECAL : TILE_CLAMP;
     const paint = track(skia.Paint());
-    paint.setBlendMode(isClippedToPhoto ? BLEND_SOURCE_OVER : BLEND_SOURCE);
+    paint.setBlendMode(isClipped ? BLEND_SOURCE_OVER : BLEND_SOURCE);
     paint.setShader(
       track(image.makeShaderOptions(tileMode, tileMode, FILTER_LINEAR, MIPMAP_NONE, imageToPhoto)),
     );
-    if (grayTransform) {
-      paint.setColorFilter(track(skia.ColorFilter.MakeMatrix(createGrayMatrix(grayTransform))));
-    }
+    if (grayTransform) paint.setColorFilter(createGrayFilter(skia, track, grayTransform));
 
     const indices = createTriangleIndices(mesh.cellCount);
     const vertices = track(

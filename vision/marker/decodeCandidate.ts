@@ -1,0 +1,74 @@
+import { decodeQR } from "qr/decode.js";
+
+import { padBox, summarizeBox } from "@/vision/grayImage";
+import type { PageRegion } from "@/vision/pageGeometry";
+import type { PageOverview } from "@/vision/pageOverview";
+import type { GrayTransform } from "@/vision/skia/mesh";
+import type { PageSampler } from "@/vision/skia/sampler";
+import type { Quad, RgbaImage } from "@/vision/types";
+
+import type { CodeCandidate } from "./findCodeCandidates";
+
+/** Fixed and without a time limit, so that a slow phone tries as hard as a fast one. */
+const DECODER_OPTIONS = { effort: 3, timeLimit: Infinity };
+
+export interface DecodedCode {
+  text: string;
+  /** The direction of the code's top edge, in quarter turns clockwise, from -2 to 2. */
+  quarterTurns: number;
+}
+
+export function decodeCode(image: RgbaImage): DecodedCode | null {
+  let bounds: Quad | undefined;
+  let text: string;
+  try {
+    text = decodeQR(image, {
+      ...DECODER_OPTIONS,
+      pointsOnDetect: (points) => (bounds = points.bounds),
+    });
+  } catch {
+    // decodeQR throws if it finds no readable code.
+    return null;
+  }
+  if (!bounds) return null;
+  const [from, to] = bounds;
+  return { text, quarterTurns: Math.atan2(to.y - from.y, to.x - from.x) / (Math.PI / 2) };
+}
+
+/** A square with room for the quiet zone, and for the corners of a code at 45°. */
+function getCropRegion({ ink }: PageOverview, { box }: CodeCandidate): PageRegion {
+  const radius = 0.7 * Math.max(box.right - box.left, box.bottom - box.top) + 1;
+  const centerX = (box.left + box.right) / 2;
+  const centerY = (box.top + box.bottom) / 2;
+  return {
+    left: (centerX - radius) / ink.width,
+    top: (centerY - radius) / ink.height,
+    right: (centerX + radius) / ink.width,
+    bottom: (centerY + radius) / ink.height,
+  };
+}
+
+/** Stretches a faded or dim code to full contrast. The decoder treats low contrast as blank. */
+function createContrastStretch(
+  { illumination }: PageOverview,
+  { box, coverage }: CodeCandidate,
+): GrayTransform {
+  const paper = summarizeBox(illumination, padBox(box, 1));
+  const inkLevel = paper.minimum * Math.max(0, 1 - 2.2 * coverage);
+  const range = Math.max(1, paper.maximum - inkLevel);
+  return { gain: 255 / range, offset: -inkLevel / range };
+}
+
+/** Flattens the candidate into a square crop of `cropSize` pixels and decodes it. */
+export function decodeCandidate(
+  samplePage: PageSampler,
+  overview: PageOverview,
+  candidate: CodeCandidate,
+  cropSize: number,
+): DecodedCode | null {
+  const size = { width: cropSize, height: cropSize };
+  const grayTransform = createContrastStretch(overview, candidate);
+  return decodeCode(
+    samplePage(overview.geometry, getCropRegion(overview, candidate), size, { grayTransform }),
+  );
+}
