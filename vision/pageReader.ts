@@ -33,13 +33,15 @@ async function encodePage(skia: SkiaApi, codec: ImageCodec, page: SkImage): Prom
   }
 }
 
+function createOverview({ skia, reduced, photoSize }: PhotoImages, geometry: PageGeometry) {
+  const samplePage = createPageSampler(skia, [reduced], photoSize);
+  return createPageOverview(samplePage, resolveGeometry(geometry, photoSize));
+}
+
 async function renderPage(images: PhotoImages, codec: ImageCodec, geometry: PageGeometry) {
-  const { skia, reduced, photoSize } = images;
-  const overview = createPageOverview(
-    createPageSampler(skia, [reduced], photoSize),
-    resolveGeometry(geometry, photoSize),
-  );
-  const page = await renderCleanPage(skia, await images.loadFull(), photoSize, overview);
+  const { skia, photoSize } = images;
+  const full = await images.loadFull();
+  const page = await renderCleanPage(skia, full, photoSize, createOverview(images, geometry));
   return encodePage(skia, codec, page);
 }
 
@@ -64,6 +66,7 @@ function createPhoto(bytes: Uint8Array, images: PhotoImages, codec: ImageCodec):
     ...images.photoSize,
     readPreview: () => runOperation(() => readPreview(images)),
     readPage: () => runOperation(() => readPage(images)),
+    readOverview: (geometry) => runOperation(() => createOverview(images, geometry).pixels),
     renderPage: (geometry) => runOperation(() => renderPage(images, codec, geometry)),
     dispose() {
       if (!isDisposed && operationCount === 0) images.dispose();

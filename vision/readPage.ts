@@ -21,9 +21,6 @@ import { getImageSize, readPixels, readScaledPixels } from "./skia/images";
 import { createPageSampler } from "./skia/sampler";
 import type { PageReading, PreviewReading } from "./types";
 
-/** Enough for the hands-free trigger to compare handwriting between two sheets. */
-const PREVIEW_FRAME_LONG_SIDE = 512;
-
 function locatePage({ skia, reduced, photoSize }: PhotoImages, effort: OutlineEffort) {
   const frameSize = limitSize(photoSize, OUTLINE_FRAME_LONG_SIDE[effort]);
   const frame = readScaledPixels(skia, reduced, frameSize);
@@ -37,14 +34,17 @@ function locatePage({ skia, reduced, photoSize }: PhotoImages, effort: OutlineEf
   const surface = samplePageSurface(geometry, readColor);
   // Without an outline, a wooden desk could not be told from a hand.
   const isOccluded = outline !== null && detectOcclusion(surface, readColor);
-  return { outline, geometry, readColor, isOccluded, brightness: surface.paper.level / 255 };
+  return { frame, outline, geometry, readColor, isOccluded, brightness: surface.paper.level / 255 };
 }
 
 export function readPreview(images: PhotoImages): PreviewReading {
-  const { outline, brightness, isOccluded } = locatePage(images, "preview");
-  const frameSize = limitSize(images.photoSize, PREVIEW_FRAME_LONG_SIDE);
-  const frame = extractGreen(readScaledPixels(images.skia, images.reduced, frameSize));
-  return { corners: outline && outline.corners, brightness, isOccluded, frame };
+  const { outline, frame, brightness, isOccluded } = locatePage(images, "preview");
+  return {
+    corners: outline && outline.corners,
+    brightness,
+    isOccluded,
+    frame: extractGreen(frame),
+  };
 }
 
 /** The steps that need only the reduced image. They run while the codec decodes the full one. */

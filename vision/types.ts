@@ -88,6 +88,8 @@ export interface Photo {
   readonly height: number;
   readPreview(): Promise<PreviewReading>;
   readPage(): Promise<PageReading>;
+  /** The flattened, uncleaned page at one pixel per millimetre. */
+  readOverview(geometry: PageGeometry): Promise<GrayImage>;
   renderPage(geometry: PageGeometry): Promise<EncodedPage>;
   dispose(): void;
 }
