@@ -2,8 +2,8 @@ import type { Marker } from "@/rules/marker";
 import type { VerdictSession } from "@/rules/verdictTypes";
 import type { PageReading } from "@/vision/types";
 
-import { getFramingHint, getMarkerWarning, type Hint } from "./hints";
-import type { SheetHistory, SheetSighting } from "./sheetHistory";
+import { getMarkerWarning, type Hint } from "./hints";
+import type { SheetHistory, SheetSignature } from "./sheetHistory";
 
 /** Autofocus can hunt for seconds. Only a blur that outlasts it is put to the teacher. */
 const QUALITY_RETRY_MS = 4000;
@@ -20,8 +20,8 @@ export interface TriggerDecision {
 
 export interface SteadySheet {
   reading: PageReading;
-  sighting: SheetSighting;
-  brightness: number;
+  signature: SheetSignature;
+  framingHint: Hint | null;
   studentId: string;
   seenAt: number;
 }
@@ -58,14 +58,15 @@ export class AutoTrigger {
   }
 
   decideShot(sheet: SteadySheet, session: VerdictSession): TriggerDecision {
-    const { reading, sighting, seenAt } = sheet;
-    const { pageNo } = sighting;
+    const { reading, signature, seenAt } = sheet;
+    const { pageNo } = signature;
 
     const warning = reading.marker && getMarkerWarning(reading.marker, session);
     if (warning) return this.recordDecision({ shouldShoot: false, hint: warning }, seenAt);
 
     const isRepeat =
-      isNamedPageFiled(reading.marker, session) || this.history.isRepeat(sighting, sheet.studentId);
+      isNamedPageFiled(reading.marker, session) ||
+      this.history.isRepeat(signature, sheet.studentId);
     if (isRepeat) {
       return this.recordDecision(
         { shouldShoot: false, hint: { kind: "captured", pageNo } },
@@ -78,7 +79,7 @@ export class AutoTrigger {
       this.firstDefectAt ??= seenAt;
       // A defect also spoils the comparison, so it could disguise the sheet that was just shot.
       const shouldRetry =
-        seenAt - this.firstDefectAt < defect.retryMs || this.history.mayBeSheetInView(sighting);
+        seenAt - this.firstDefectAt < defect.retryMs || this.history.mayBeSheetInView(signature);
       if (shouldRetry) return { shouldShoot: false, hint: defect.hint };
     }
 
@@ -92,15 +93,14 @@ export class AutoTrigger {
     return decision;
   }
 
-  private findDefect({ reading, sighting, brightness }: SteadySheet): Defect | null {
+  private findDefect({ reading, signature, framingHint }: SteadySheet): Defect | null {
     const { qualityFlags } = reading;
-    const framingHint = getFramingHint(sighting.outline, brightness);
-    const holdStillHint: Hint = { kind: "hold_still", pageNo: sighting.pageNo };
+    const holdStillHint: Hint = { kind: "hold_still", pageNo: signature.pageNo };
     const isBlurred = qualityFlags.includes("blurred");
 
     if (reading.isOccluded) return { hint: { kind: "move_hand" }, retryMs: Infinity };
     // The blank back of a page has no number either, so such sheets are left to the shutter.
-    if (sighting.pageNo === null && !reading.hasConflictingMarkers) {
+    if (signature.pageNo === null && !reading.hasConflictingMarkers) {
       return { hint: isBlurred ? holdStillHint : { kind: "no_number" }, retryMs: Infinity };
     }
     if (isBlurred) return { hint: framingHint ?? holdStillHint, retryMs: QUALITY_RETRY_MS };
@@ -110,7 +110,7 @@ export class AutoTrigger {
     if (qualityFlags.includes("cut_off")) {
       return { hint: { kind: "move_back" }, retryMs: QUALITY_RETRY_MS };
     }
-    if (!sighting.outline) return { hint: { kind: "move_back" }, retryMs: FRAMING_RETRY_MS };
+    if (!reading.corners) return { hint: { kind: "move_back" }, retryMs: FRAMING_RETRY_MS };
     if (framingHint) return { hint: framingHint, retryMs: FRAMING_RETRY_MS };
     if (!reading.marker && this.expectsMarker) {
       return { hint: holdStillHint, retryMs: FRAMING_RETRY_MS };

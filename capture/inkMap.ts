@@ -1,73 +1,92 @@
-import type { GrayImage, Quad } from "@/vision/types";
-
-import { sampleOutline } from "./outline";
+import { clamp } from "@/vision/math";
+import type { GrayImage } from "@/vision/types";
 
 // Two students' copies of a page carry the same plain marker, so only the writing tells them apart.
+// All lengths are in millimetres, which are also pixels.
 
-/** One cell is about 1.75 mm of an A4 sheet. */
-const MAP_WIDTH = 120;
-const MAP_HEIGHT = 170;
-const BLOCK_SIZE = 10;
+const STROKE_RADIUS = 2;
+const NEIGHBOR_DISTANCE = 4;
+const BLOCK_SIZE = 20;
+const SAMPLE_STEP = 2;
 /** Thumbs, staples and the page's own edge lie in this border, which is not compared. */
-const BORDER_SIZE = 10;
+const BORDER_SIZE = 25;
 /** How far a block may be displaced by a bowed page or an inexact outline. */
-const MAX_SHIFT = 3;
-const BACKGROUND_RADIUS = 3;
+const MAX_SHIFT = 6;
 /** Below this sum of squares, a difference between two blocks is sensor noise. */
 const MIN_RESIDUAL = 1500;
-const MIN_RESIDUAL_FRACTION = 0.45;
+/** On rendered booklets, one sheet shot twice then differs in 0 to 2 blocks, and two writers in over 30. */
+const MIN_RESIDUAL_FRACTION = 0.3;
 
-/** The contrast of each cell against its row neighbours, in percent. Light and ruling cancel out. */
-export type InkMap = Int8Array;
+/** Every displacement, the smallest first, so that most searches end early. */
+const SHIFTS = Array.from({ length: (2 * MAX_SHIFT + 1) ** 2 }, (_, index) => ({
+  x: (index % (2 * MAX_SHIFT + 1)) - MAX_SHIFT,
+  y: Math.floor(index / (2 * MAX_SHIFT + 1)) - MAX_SHIFT,
+})).sort((a, b) => Math.hypot(a.x, a.y) - Math.hypot(b.x, b.y));
 
-export function computeInkMap(frame: GrayImage, outline: Quad): InkMap {
-  const samples = sampleOutline(frame, outline, MAP_WIDTH, MAP_HEIGHT);
-  const inkMap = new Int8Array(samples.length);
-  const windowSize = 2 * BACKGROUND_RADIUS + 1;
-
-  let windowSum = samples.subarray(0, windowSize - 1).reduce((sum, sample) => sum + sample);
-  for (let index = BACKGROUND_RADIUS; index < samples.length - BACKGROUND_RADIUS; index++) {
-    windowSum += samples[index + BACKGROUND_RADIUS];
-    const background = windowSum / windowSize + 1;
-    inkMap[index] = Math.round(Math.max(-100, 100 * (1 - (samples[index] + 1) / background)));
-    windowSum -= samples[index - BACKGROUND_RADIUS];
-  }
-  return inkMap;
+/** Darkness against the neighbours in the same row, in thousandths. Light and ruling cancel out. */
+export interface InkMap {
+  data: Int16Array;
+  width: number;
+  height: number;
 }
 
-/** Counts the blocks, each about 17 mm square, whose writing differs. Stops counting at `limit`. */
+/** `page` is the flattened page at one pixel per millimetre. */
+export function computeInkMap({ data: pixels, width, height }: GrayImage): InkMap {
+  const data = new Int16Array(width * height);
+  const prefixSums = new Int32Array(width + 1);
+  const sumWindow = (x: number) => prefixSums[x + STROKE_RADIUS] - prefixSums[x - STROKE_RADIUS];
+  const margin = BORDER_SIZE - MAX_SHIFT;
+
+  for (let y = margin; y < height - margin; y++) {
+    for (let x = 0; x < width; x++) {
+      let sum = prefixSums[x];
+      for (let row = y - STROKE_RADIUS; row < y + STROKE_RADIUS; row++)
+        sum += pixels[row * width + x];
+      prefixSums[x + 1] = sum;
+    }
+    for (let x = margin; x < width - margin; x++) {
+      const left = sumWindow(x - NEIGHBOR_DISTANCE);
+      const stroke = sumWindow(x);
+      const right = sumWindow(x + NEIGHBOR_DISTANCE);
+      // The median of the three, so that the steady slope of a shadow's edge has no contrast.
+      const background = clamp(stroke, Math.min(left, right), Math.max(left, right));
+      data[y * width + x] = 1000 * (1 - stroke / background);
+    }
+  }
+  return { data, width, height };
+}
+
+export function rotateInkMapHalfTurn(inkMap: InkMap): InkMap {
+  return { ...inkMap, data: inkMap.data.slice().reverse() };
+}
+
+/** Counts the blocks whose writing differs, up to `limit`. An A4 page has 96 blocks. */
 export function countDifferentBlocks(a: InkMap, b: InkMap, limit: number): number {
+  if (a.width !== b.width || a.height !== b.height) return limit;
+
   let count = 0;
-  for (let row = BORDER_SIZE; row < MAP_HEIGHT - BORDER_SIZE; row += BLOCK_SIZE) {
-    for (let column = BORDER_SIZE; column < MAP_WIDTH - BORDER_SIZE; column += BLOCK_SIZE) {
-      if (!hasMatchingBlock(a, b, row * MAP_WIDTH + column)) count++;
+  for (let y = BORDER_SIZE; y + BLOCK_SIZE <= a.height - BORDER_SIZE; y += BLOCK_SIZE) {
+    for (let x = BORDER_SIZE; x + BLOCK_SIZE <= a.width - BORDER_SIZE; x += BLOCK_SIZE) {
+      const blockIndex = y * a.width + x;
+      if (!SHIFTS.some((shift) => isBlockMatch(a, b, blockIndex, shift.y * a.width + shift.x)))
+        count++;
       if (count === limit) return count;
     }
   }
   return count;
 }
 
-/** Index offsets of every displacement, the smallest first, so that most searches end early. */
-const SHIFT_OFFSETS = Array.from({ length: (2 * MAX_SHIFT + 1) ** 2 }, (_, index) => ({
-  x: (index % (2 * MAX_SHIFT + 1)) - MAX_SHIFT,
-  y: Math.floor(index / (2 * MAX_SHIFT + 1)) - MAX_SHIFT,
-}))
-  .sort((a, b) => Math.hypot(a.x, a.y) - Math.hypot(b.x, b.y))
-  .map(({ x, y }) => y * MAP_WIDTH + x);
-
-function hasMatchingBlock(a: InkMap, b: InkMap, blockIndex: number): boolean {
-  return SHIFT_OFFSETS.some((offset) => {
-    let energy = 0;
-    let residual = 0;
-    for (let row = 0; row < BLOCK_SIZE; row++) {
-      const rowIndex = blockIndex + row * MAP_WIDTH;
-      for (let index = rowIndex; index < rowIndex + BLOCK_SIZE; index++) {
-        const inkA = a[index];
-        const inkB = b[index + offset];
-        energy += inkA * inkA + inkB * inkB;
-        residual += (inkA - inkB) * (inkA - inkB);
-      }
+function isBlockMatch(a: InkMap, b: InkMap, blockIndex: number, offset: number): boolean {
+  let energy = 0;
+  let residual = 0;
+  for (let y = 0; y < BLOCK_SIZE; y += SAMPLE_STEP) {
+    const rowIndex = blockIndex + y * a.width;
+    for (let index = rowIndex; index < rowIndex + BLOCK_SIZE; index += SAMPLE_STEP) {
+      const inkA = a.data[index];
+      const inkB = b.data[index + offset];
+      energy += inkA * inkA + inkB * inkB;
+      residual += (inkA - inkB) * (inkA - inkB);
     }
-    return residual < MIN_RESIDUAL || residual < MIN_RESIDUAL_FRACTION * energy;
-  });
+  }
+  return residual < MIN_RESIDUAL + MIN_RESIDUAL_FRACTION * energy;
 }

@@ -1,8 +1,9 @@
 import { type Marker, parseMarker } from "@/rules/marker";
+import { getDistance } from "@/vision/math";
 import type { Point, Quad } from "@/vision/types";
 
 import type { LiveCode, StillInterval } from "./cameraTypes";
-import { containsPoint, getCenter, getDistance, mapQuad } from "./outline";
+import { containsPoint, getCenter, mapQuad } from "./outline";
 
 /** expo-camera drops identical reads for 500 ms, so a code in view can be silent for that long. */
 export const MAX_READ_AGE_MS = 700;

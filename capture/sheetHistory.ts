@@ -1,38 +1,58 @@
-import type { GrayImage, PageReading, Photo, Quad } from "@/vision/types";
+import type { PageReading, Photo } from "@/vision/types";
 
-import { computeInkMap, countDifferentBlocks, type InkMap } from "./inkMap";
-import { alignCorners, toOutline } from "./outline";
+import { computeInkMap, countDifferentBlocks, type InkMap, rotateInkMapHalfTurn } from "./inkMap";
 
 /** Fewer differing blocks than this may come from a fingertip, a pen or a hard shadow. */
-const MIN_DISTINCT_BLOCK_COUNT = 8;
+const MIN_DISTINCT_BLOCK_COUNT = 13;
 
 /** What identifies a physical sheet from one still to the next. */
-export interface SheetSighting {
+export interface SheetSignature {
   pageNo: number | null;
   paperCode: string | null;
   bookletId: string | null;
-  frame: GrayImage;
   /** Null if no page edges were found. */
-  outline: Quad | null;
+  inkMap: InkMap | null;
 }
 
-export interface SheetRecord extends Omit<SheetSighting, "frame"> {
-  inkMap: InkMap | null;
+export interface SheetRecord extends SheetSignature {
   studentId: string;
 }
 
-export function toSheetSighting(
+export async function readSheetSignature(
   photo: Photo,
   reading: PageReading,
-  frame: GrayImage,
-): SheetSighting {
+): Promise<SheetSignature> {
   return {
     pageNo: (reading.marker ?? reading.footer)?.pageNo ?? null,
     paperCode: reading.marker?.paperCode ?? null,
     bookletId: reading.marker?.bookletId ?? null,
-    frame,
-    outline: reading.corners && toOutline(reading.corners, photo),
+    inkMap: reading.corners && computeInkMap(await photo.readOverview(reading.geometry)),
   };
+}
+
+export function compareSheets(
+  a: SheetSignature,
+  b: SheetSignature,
+): "same" | "unsure" | "different" {
+  if (!haveCompatibleNumbers(a, b)) return "different";
+  if (a.bookletId !== null && b.bookletId !== null) return "same";
+
+  const hasSamePageNo = a.pageNo === b.pageNo;
+  if (!a.inkMap || !b.inkMap) return hasSamePageNo ? "unsure" : "different";
+
+  let blockCount = countDifferentBlocks(a.inkMap, b.inkMap, MIN_DISTINCT_BLOCK_COUNT);
+  // Only a marker or a footer tells which way up a page is.
+  if (blockCount > 0 && (a.pageNo === null || b.pageNo === null)) {
+    blockCount = countDifferentBlocks(a.inkMap, rotateInkMapHalfTurn(b.inkMap), blockCount);
+  }
+  if (blockCount === 0) return "same";
+  return blockCount < MIN_DISTINCT_BLOCK_COUNT && hasSamePageNo ? "unsure" : "different";
+}
+
+function haveCompatibleNumbers(a: SheetSignature, b: SheetSignature): boolean {
+  return (["pageNo", "paperCode", "bookletId"] as const).every(
+    (field) => a[field] === null || b[field] === null || a[field] === b[field],
+  );
 }
 
 /** The sheets of the booklet in hand, so that hands-free shoots each of them once. */
@@ -41,26 +61,21 @@ export class SheetHistory {
   /** The sheet of the latest shot, until it is known to have left the view. */
   private recordInView: SheetRecord | null = null;
 
-  recordShot({ frame, ...sighting }: SheetSighting, studentId: string): SheetRecord {
-    const inkMap = sighting.outline && computeInkMap(frame, sighting.outline);
-    this.recordInView = { ...sighting, inkMap, studentId };
+  recordShot(signature: SheetSignature, studentId: string): SheetRecord {
+    this.recordInView = { ...signature, studentId };
     return this.recordInView;
   }
 
   /** Filing a sheet under another student drops the records of the previous booklet. */
   markFiled(record: SheetRecord, studentId: string): void {
     record.studentId = studentId;
-    this.filedRecords = [
-      ...this.filedRecords.filter(
-        (other) => other.studentId === studentId && other.pageNo !== record.pageNo,
-      ),
-      record,
-    ];
+    this.retainFiled((other) => other.studentId === studentId && other.pageNo !== record.pageNo);
+    this.filedRecords.push(record);
   }
 
-  /** After an undo, the sheet can be shot again once it has left the view. */
-  markUnfiled(record: SheetRecord): void {
-    this.filedRecords = this.filedRecords.filter((other) => other !== record);
+  /** A sheet that is dropped here can be shot again, once it has left the view. */
+  retainFiled(isStillFiled: (record: SheetRecord) => boolean): void {
+    this.filedRecords = this.filedRecords.filter(isStillFiled);
   }
 
   reassignSheets(sourceStudentId: string, targetStudentId: string): void {
@@ -69,66 +84,43 @@ export class SheetHistory {
     }
   }
 
-  /** Re-arms the trigger: the view was empty, or the teacher asked for a retake. */
+  /** Re-arms the trigger: the view was empty, or the sheet in it needs another shot. */
   clearView(): void {
     this.recordInView = null;
   }
 
-  /** Whether `sighting` has the number of the sheet that was last shot and has not left. */
-  mayBeSheetInView(sighting: SheetSighting): boolean {
+  /** Re-arms the trigger for a sheet that was discarded, undone or set aside. */
+  clearUnfiledView(): void {
+    if (this.recordInView && !this.filedRecords.includes(this.recordInView)) this.clearView();
+  }
+
+  /** Whether `signature` has the number of the sheet that was last shot and has not left. */
+  mayBeSheetInView(signature: SheetSignature): boolean {
     return (
-      this.recordInView?.pageNo === sighting.pageNo &&
-      hasCompatibleNumber(this.recordInView, sighting)
+      this.recordInView?.pageNo === signature.pageNo &&
+      haveCompatibleNumbers(this.recordInView, signature)
     );
   }
 
-  /** Whether `sighting` has not left the view since its shot, or is filed under `studentId`. */
-  isRepeat(sighting: SheetSighting, studentId: string): boolean {
+  /** Whether the sheet has not left the view since its shot, or is filed under `studentId`. */
+  isRepeat(signature: SheetSignature, studentId: string): boolean {
     const { recordInView } = this;
     if (recordInView) {
-      const similarity = compareSheets(recordInView, sighting);
+      const similarity = compareSheets(recordInView, signature);
       if (similarity === "same") return true;
       // After a change of student, a doubtful sheet is shot and questioned instead of skipped.
       if (similarity === "unsure") return recordInView.studentId === studentId;
     }
     return this.filedRecords.some(
-      (record) => record.studentId === studentId && compareSheets(record, sighting) === "same",
+      (record) => record.studentId === studentId && compareSheets(record, signature) === "same",
     );
   }
 
-  resemblesOtherStudentsSheet(sighting: SheetSighting, studentId: string): boolean {
+  resemblesOtherStudentsSheet(signature: SheetSignature, studentId: string): boolean {
     return this.filedRecords.some((record) => {
       if (record.studentId === studentId) return false;
-      const similarity = compareSheets(record, sighting);
+      const similarity = compareSheets(record, signature);
       return record === this.recordInView ? similarity !== "different" : similarity === "same";
     });
   }
-}
-
-function hasCompatibleNumber(record: SheetRecord, sighting: SheetSighting): boolean {
-  return (["pageNo", "paperCode", "bookletId"] as const).every(
-    (field) =>
-      record[field] === null || sighting[field] === null || record[field] === sighting[field],
-  );
-}
-
-function compareSheets(
-  record: SheetRecord,
-  sighting: SheetSighting,
-): "same" | "unsure" | "different" {
-  if (!hasCompatibleNumber(record, sighting)) return "different";
-  if (record.bookletId !== null && sighting.bookletId !== null) return "same";
-
-  const hasSameNumber = record.pageNo === sighting.pageNo;
-  if (!record.inkMap || !record.outline || !sighting.outline) {
-    return hasSameNumber ? "unsure" : "different";
-  }
-
-  // Only a marker fixes which corner comes first. Without one, assume the sheet has not turned.
-  const isOriented = record.paperCode !== null && sighting.paperCode !== null;
-  const outline = isOriented ? sighting.outline : alignCorners(sighting.outline, record.outline);
-  const inkMap = computeInkMap(sighting.frame, outline);
-  const blockCount = countDifferentBlocks(record.inkMap, inkMap, MIN_DISTINCT_BLOCK_COUNT);
-  if (blockCount === 0) return "same";
-  return blockCount < MIN_DISTINCT_BLOCK_COUNT && hasSameNumber ? "unsure" : "different";
 }

@@ -1,7 +1,7 @@
 import type { ShotIntent } from "@/rules/verdictTypes";
 import type { PageReading, Photo } from "@/vision/types";
 
-import type { SheetSighting } from "./sheetHistory";
+import type { SheetSignature } from "./sheetHistory";
 
 /** The state of the screen at the moment of a shot. Later changes do not affect the shot. */
 export interface ShotContext {
@@ -14,7 +14,7 @@ export interface ShotContext {
 export interface ReadShot {
   photo: Photo;
   reading: PageReading;
-  sighting: SheetSighting;
+  signature: SheetSignature;
   context: ShotContext;
 }
 

@@ -56,6 +56,13 @@ export class ShotWorkflow implements ShotSink {
       isWriting: false,
       isFinished: false,
     }));
+
+    // Pages may have been moved or set aside since the camera was last open.
+    const pages = this.getSession()?.students.flatMap((student) => student.pages) ?? [];
+    options.history.retainFiled(({ studentId, pageNo }) =>
+      pages.some((page) => page.studentId === studentId && page.pageNo === pageNo),
+    );
+    options.history.clearUnfiledView();
   }
 
   getSession(): SessionView | undefined {
@@ -91,10 +98,10 @@ export class ShotWorkflow implements ShotSink {
 
   submitShot(shot: ReadShot): Promise<void> {
     const { history } = this.options;
-    const { sighting, context } = shot;
+    const { signature, context } = shot;
     const resemblesPreviousSheet =
-      context.isHandsFree && history.resemblesOtherStudentsSheet(sighting, context.studentId);
-    const record = history.recordShot(sighting, context.studentId);
+      context.isHandsFree && history.resemblesOtherStudentsSheet(signature, context.studentId);
+    const record = history.recordShot(signature, context.studentId);
 
     this.saveQueue = this.saveQueue
       .then(() => this.saveShot(shot, resemblesPreviousSheet))
@@ -142,7 +149,7 @@ export class ShotWorkflow implements ShotSink {
     const { account, sessionId, history } = this.options;
     return this.runWrite(async () => {
       await account.corrections.undoShot({ id, sessionId });
-      if (record) history.markUnfiled(record);
+      history.retainFiled((other) => other !== record);
       this.selectStudent(filing.studentId);
       this.store.setState({ latestShot: null });
     });
@@ -204,7 +211,7 @@ export class ShotWorkflow implements ShotSink {
     this.pendingRecords.delete(shotId);
     if (record) this.options.history.markFiled(record, filing.studentId);
 
-    const hasEdges = record?.outline !== null;
+    const hasEdges = record?.inkMap !== null;
     const outcome = describeFiling(filing, this.previousFiling, hasEdges, session);
     const isSameBooklet = this.previousFiling?.studentId === filing.studentId;
     this.previousFiling = filing;

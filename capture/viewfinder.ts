@@ -9,7 +9,7 @@ import type { CaptureClock, LiveCode, StillInterval } from "./cameraTypes";
 import { getFramingHint, getMarkerWarning, type Hint } from "./hints";
 import { followMarker, LiveMarkerLog, type MarkerRead } from "./liveMarkers";
 import { containsPoint, FULL_FRAME, toOutline } from "./outline";
-import { type SheetHistory, toSheetSighting } from "./sheetHistory";
+import { readSheetSignature, type SheetHistory } from "./sheetHistory";
 import type { ReadShot, ShotContext } from "./shotTypes";
 import { isSteadyBetween, type PreviewFrame } from "./steadiness";
 import { readStill, type Still } from "./stills";
@@ -84,9 +84,8 @@ export class Viewfinder {
   async readShutterStill(still: Still, context: ShotContext): Promise<ReadShot> {
     const photo = await this.options.pageReader.openPhoto(still.jpeg);
     try {
-      const { frame } = await photo.readPreview();
       const reading = await readStill(photo, still, this.liveMarkers, this.options.clock);
-      return { photo, reading, sighting: toSheetSighting(photo, reading, frame), context };
+      return { photo, reading, signature: await readSheetSignature(photo, reading), context };
     } catch (error) {
       photo.dispose();
       throw error;
@@ -133,13 +132,19 @@ export class Viewfinder {
     if (this.trigger.hasRecentDecision(still.requestedAt)) return null;
 
     const reading = await readStill(photo, still, this.liveMarkers, this.options.clock);
-    const sighting = toSheetSighting(photo, reading, frame);
+    const signature = await readSheetSignature(photo, reading);
     const { shouldShoot, hint } = this.trigger.decideShot(
-      { reading, sighting, brightness, studentId: context.studentId, seenAt: still.requestedAt },
+      {
+        reading,
+        signature,
+        framingHint: getFramingHint(outline, brightness),
+        studentId: context.studentId,
+        seenAt: still.requestedAt,
+      },
       session,
     );
     this.showHint(hint);
-    return shouldShoot ? { photo, reading, sighting, context } : null;
+    return shouldShoot ? { photo, reading, signature, context } : null;
   }
 
   private trackFrame(current: PreviewFrame, still: StillInterval) {
