@@ -8,13 +8,16 @@ export function getRetryDelayMs(failedAttemptCount: number): number | null {
   return Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failedAttemptCount - 1), MAX_RETRY_DELAY_MS);
 }
 
-/** Never exceeds the full backoff delay, so a clock that was set back cannot stall a job. */
+/** A wait longer than the full backoff delay means that the clock was set back, and counts as over. */
 export function getRemainingDelayMs(
   failedAttemptCount: number,
   nextTryAt: number,
   now: number,
 ): number {
-  return Math.max(0, Math.min(nextTryAt - now, getRetryDelayMs(failedAttemptCount) ?? 0));
+  const remainingMs = nextTryAt - now;
+  return remainingMs > 0 && remainingMs <= (getRetryDelayMs(failedAttemptCount) ?? 0)
+    ? remainingMs
+    : 0;
 }
 
 interface RefusedJob {

@@ -52,7 +52,10 @@ export class UploadQueue {
   /** Timers do not run while the app is suspended, so the wall clock is consulted on return. */
   requeueOverdueJobs(): Promise<void> {
     const now = this.context.ports.clock.getWallTime();
-    return this.requeueFailedJobs((job) => job.nextTryAt !== null && job.nextTryAt <= now);
+    return this.requeueFailedJobs(
+      ({ attempts, nextTryAt }) =>
+        nextTryAt !== null && getRemainingDelayMs(attempts, nextTryAt, now) === 0,
+    );
   }
 
   /** Returns `jobs`, none of which may be running, to the waiting state. */

@@ -61,7 +61,7 @@ export class SimulatedPhone {
         if (!isAlive()) return waitForever();
         const { driver, close } = openSqliteDriver(this.databasePath);
         launch.closeDatabase = close;
-        return this.interceptPort("database", this.failWritesWhenFull(driver), isAlive);
+        return this.interceptPort("database", this.attachDriverToDisk(driver), isAlive);
       },
       files: this.interceptPort("files", this.files, isAlive),
       cacheFiles: this.interceptPort("cacheFiles", this.cacheFiles, isAlive),
@@ -134,7 +134,8 @@ export class SimulatedPhone {
     return Object.fromEntries(interceptedMethods) as Port;
   }
 
-  private failWritesWhenFull(driver: SqlDriver): SqlDriver {
+  /** Fails writes on a full disk. Skips fsync, which is slow and makes no difference to a kill. */
+  private attachDriverToDisk(driver: SqlDriver): SqlDriver {
     const requireSpace = (sql: string) => {
       if (this.disk.freeBytes === 0 && WRITE_STATEMENT_PATTERN.test(sql)) {
         throw new Error("SQLITE_FULL: database or disk is full");
@@ -142,7 +143,8 @@ export class SimulatedPhone {
       return sql;
     };
     return {
-      executeScript: async (sql) => driver.executeScript(requireSpace(sql)),
+      executeScript: async (sql) =>
+        driver.executeScript(requireSpace(sql).replace("synchronous = FULL", "synchronous = OFF")),
       runStatement: async (sql, parameters) => driver.runStatement(requireSpace(sql), parameters),
       selectRows: driver.selectRows,
     };
