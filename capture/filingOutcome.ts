@@ -27,6 +27,36 @@ export function findLatestLocalPage(
   return latest;
 }
 
+function findProgress(session: VerdictSession, studentId: string) {
+  return session.students.find(({ id }) => id === studentId)?.progress;
+}
+
+/** Returns the pages that were passed over between two consecutive filings. */
+function findSkippedPages(
+  previous: Filing,
+  current: Filing,
+  session: VerdictSession,
+): FilingNotice | null {
+  function findMissingBetween(
+    studentId: string,
+    lowerPageNo: number,
+    upperPageNo: number,
+  ): FilingNotice | null {
+    const missingPageNos = findProgress(session, studentId)?.missingPageNos ?? [];
+    const pageNos = missingPageNos.filter((pageNo) => pageNo > lowerPageNo && pageNo < upperPageNo);
+    return pageNos.length > 0 ? { kind: "pages_missing", studentId, pageNos } : null;
+  }
+
+  if (previous.studentId === current.studentId) {
+    return findMissingBetween(current.studentId, previous.pageNo, current.pageNo);
+  }
+  const opensFromBack = current.pageNo === session.exam.pageCount;
+  return (
+    findMissingBetween(previous.studentId, 0, Infinity) ??
+    (opensFromBack ? null : findMissingBetween(current.studentId, 0, current.pageNo))
+  );
+}
+
 /** `session` already includes `filing`. `previousFiling` is the one before it at this camera. */
 export function describeFiling(
   filing: Filing,
@@ -34,27 +64,14 @@ export function describeFiling(
   hasEdges: boolean,
   session: VerdictSession,
 ): FilingOutcome {
+  const skippedPages =
+    previousFiling && !isExtraSheet(filing) && findSkippedPages(previousFiling, filing, session);
+  if (skippedPages) return { feedback: "problem", notice: skippedPages };
+
   const { studentId, pageNo } = filing;
-  const getProgress = (id: string) =>
-    session.students.find((student) => student.id === id)?.progress;
-
-  if (previousFiling) {
-    const missingPageNos = getProgress(previousFiling.studentId)?.missingPageNos ?? [];
-    const pageNos =
-      previousFiling.studentId === studentId
-        ? missingPageNos.filter((skipped) => skipped > previousFiling.pageNo && skipped < pageNo)
-        : missingPageNos;
-    if (pageNos.length > 0) {
-      return {
-        feedback: "problem",
-        notice: { kind: "pages_missing", studentId: previousFiling.studentId, pageNos },
-      };
-    }
-  }
-
-  const isStudentComplete = getProgress(studentId)?.status === "complete" && !isExtraSheet(filing);
+  const isComplete = findProgress(session, studentId)?.status === "complete";
   return {
-    feedback: isStudentComplete ? "student_done" : "page_done",
+    feedback: isComplete && !isExtraSheet(filing) ? "student_done" : "page_done",
     notice: hasEdges ? null : { kind: "edges_not_found", studentId, pageNo },
   };
 }

@@ -10,6 +10,8 @@ export const MAX_READ_AGE_MS = 700;
 /** Longer than the slowest still, so that the reads before it survive until it is analysed. */
 const RETENTION_MS = 15_000;
 const MIN_STEADY_MS = 150;
+/** Encoding and writing a still take at least this long after its exposure. */
+const MIN_DELIVERY_MS = 60;
 const MAX_STEADY_DRIFT = 0.012;
 
 export interface MarkerRead {
@@ -58,7 +60,7 @@ export class LiveMarkerLog {
   /** Whether a marker inside `outline` stood still from shortly before the still until after it. */
   hasHeldStill(outline: Quad, still: StillInterval): boolean {
     const startTime = still.requestedAt - MIN_STEADY_MS;
-    const reads = this.listBracketingReads(outline, startTime, still.receivedAt);
+    const reads = this.listBracketingReads(outline, startTime, still.receivedAt - MIN_DELIVERY_MS);
     return (
       reads.length > 0 &&
       reads.every(({ center }) => getDistance(center, reads[0].center) <= MAX_STEADY_DRIFT)

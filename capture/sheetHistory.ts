@@ -2,6 +2,7 @@ import type { PageReading, Photo } from "@/vision/types";
 
 import { computeInkMap, countDifferentBlocks, type InkMap, rotateInkMapHalfTurn } from "./inkMap";
 
+const MAX_SAME_BLOCK_COUNT = 2;
 /** Fewer differing blocks than this may come from a fingertip, a pen or a hard shadow. */
 const MIN_DISTINCT_BLOCK_COUNT = 13;
 
@@ -45,7 +46,7 @@ export function compareSheets(
   if (blockCount > 0 && (a.pageNo === null || b.pageNo === null)) {
     blockCount = countDifferentBlocks(a.inkMap, rotateInkMapHalfTurn(b.inkMap), blockCount);
   }
-  if (blockCount === 0) return "same";
+  if (blockCount <= MAX_SAME_BLOCK_COUNT) return "same";
   return blockCount < MIN_DISTINCT_BLOCK_COUNT && hasSamePageNo ? "unsure" : "different";
 }
 
@@ -70,7 +71,8 @@ export class SheetHistory {
   markFiled(record: SheetRecord, studentId: string): void {
     record.studentId = studentId;
     this.retainFiled((other) => other.studentId === studentId && other.pageNo !== record.pageNo);
-    this.filedRecords.push(record);
+    // Without a number, a nearly blank sheet would match every other blank page.
+    if (record.pageNo !== null) this.filedRecords.push(record);
   }
 
   /** A sheet that is dropped here can be shot again, once it has left the view. */
@@ -108,8 +110,9 @@ export class SheetHistory {
     if (recordInView) {
       const similarity = compareSheets(recordInView, signature);
       if (similarity === "same") return true;
-      // After a change of student, a doubtful sheet is shot and questioned instead of skipped.
-      if (similarity === "unsure") return recordInView.studentId === studentId;
+      // A doubtful page 1 may open the next student's booklet, so it is shot and questioned.
+      if (similarity === "unsure")
+        return recordInView.studentId === studentId || signature.pageNo !== 1;
     }
     return this.filedRecords.some(
       (record) => record.studentId === studentId && compareSheets(record, signature) === "same",

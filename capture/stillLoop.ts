@@ -19,15 +19,21 @@ const FAILURE_TIMEOUT_MS = 10_000;
 /** Each unsaved shot holds a decoded photo. */
 const MAX_UNSAVED_SHOT_COUNT = 2;
 
+interface ShutterPress {
+  context: ShotContext;
+  closeCount: number;
+}
+
 /** Takes stills one at a time: for the shutter first, otherwise silent ones for the viewfinder. */
 export class StillLoop {
   /** `pressCount` counts the presses of the shutter whose shots are not yet saved. */
   readonly store = createStore(() => ({ pressCount: 0 }));
 
   private source: StillSource | null = null;
-  private readonly presses: ShotContext[] = [];
+  private readonly presses: ShutterPress[] = [];
+  private closeCount = 0;
   private isPaused = false;
-  private isRunning = false;
+  private currentRun: Promise<void> | null = null;
   private resumedAt = 0;
   private lastSuccessAt = 0;
   private unsavedShotCount = 0;
@@ -42,6 +48,7 @@ export class StillLoop {
   /** Pass null when the camera closes. A still that was already taken is saved regardless. */
   setSource(source: StillSource | null): void {
     this.source = source;
+    if (!source) this.closeCount++;
     this.resume();
   }
 
@@ -54,11 +61,11 @@ export class StillLoop {
   /** Restarts the idle timeout. */
   resume(): void {
     this.resumedAt = this.clock.getMonotonicTime();
-    void this.runLoop();
+    this.startLoop();
   }
 
   pressShutter(): void {
-    this.presses.push(this.sink.getContext());
+    this.presses.push({ context: this.sink.getContext(), closeCount: this.closeCount });
     this.store.setState(({ pressCount }) => ({ pressCount: pressCount + 1 }));
     this.interruptDelay();
     this.resume();
@@ -66,7 +73,12 @@ export class StillLoop {
 
   reportCode(code: LiveCode): void {
     this.viewfinder.trackCode(code);
-    if (this.getActiveSource()) void this.runLoop();
+    this.startLoop();
+  }
+
+  /** Resolves once a paused loop has finished with the still in progress. */
+  async waitUntilStopped(): Promise<void> {
+    await this.currentRun;
   }
 
   private isIdle(): boolean {
@@ -79,9 +91,11 @@ export class StillLoop {
     return this.isPaused || this.isIdle() ? null : this.source;
   }
 
+  private startLoop(): void {
+    if (this.presses.length > 0 || this.getActiveSource()) this.currentRun ??= this.runLoop();
+  }
+
   private async runLoop(): Promise<void> {
-    if (this.isRunning) return;
-    this.isRunning = true;
     this.lastSuccessAt = this.clock.getMonotonicTime();
 
     for (;;) {
@@ -92,13 +106,13 @@ export class StillLoop {
       else break;
     }
 
-    this.isRunning = false;
+    this.currentRun = null;
     this.viewfinder.reset(this.isIdle() ? { kind: "idle" } : null);
   }
 
-  private async takeShutterShot(context: ShotContext): Promise<void> {
+  private async takeShutterShot({ context, closeCount }: ShutterPress): Promise<void> {
     try {
-      const still = await this.takeStillWhenReady();
+      const still = await this.takeStillWhenReady(closeCount);
       await this.sink.submitShot(await this.viewfinder.readShutterStill(still, context));
     } catch (error) {
       this.sink.reportFailure(error);
@@ -108,22 +122,19 @@ export class StillLoop {
     await this.waitUnlessPressed(ONE_SHOT_INTERVAL_MS);
   }
 
-  private async takeStillWhenReady(): Promise<Still> {
+  private async takeStillWhenReady(closeCount: number): Promise<Still> {
     const deadline = this.clock.getMonotonicTime() + SHUTTER_TIMEOUT_MS;
-    let hadSource = false;
     let cause: unknown;
 
-    while (this.clock.getMonotonicTime() < deadline) {
+    // A press lapses if the camera closes: another sheet may lie in front of it when it reopens.
+    while (this.closeCount === closeCount && this.clock.getMonotonicTime() < deadline) {
       if (this.source) {
-        hadSource = true;
         try {
           return await takeStill(this.source, this.clock);
         } catch (error) {
           cause = error;
         }
       }
-      // When a closed camera reopens, another sheet may lie in front of it.
-      if (hadSource && !this.source) break;
       await sleep(this.clock, RETRY_INTERVAL_MS);
     }
     throw new CameraError("The camera returned no still for a shutter press", { cause });

@@ -23,6 +23,8 @@ export function CameraControls({
   onShutter,
   onNextStudent,
 }: CameraControlsProps) {
+  // The one-shot flow ends with this shot, so a second tap could only make a duplicate.
+  const isLeaving = isShooting && !isHandsFree;
   return (
     <View className="w-full max-w-dialog flex-row items-center justify-evenly self-center py-3">
       {hasSideControls && (
@@ -38,8 +40,7 @@ export function CameraControls({
       <Touchable
         aria-label="Take photo"
         aria-busy={isShooting}
-        // The one-shot flow is about to leave, so a second tap could only make a duplicate.
-        disabled={isShooting && !isHandsFree}
+        disabled={isLeaving}
         className="h-24 w-24 rounded-full border-4 border-accent p-1.5"
         onPress={() => onShutter()}
       >
@@ -48,7 +49,12 @@ export function CameraControls({
         </View>
       </Touchable>
       {hasSideControls && (
-        <SideControl icon="arrow-forward" label="Next student" onPress={() => onNextStudent()} />
+        <SideControl
+          icon="arrow-forward"
+          label="Next student"
+          disabled={isLeaving}
+          onPress={() => onNextStudent()}
+        />
       )}
     </View>
   );

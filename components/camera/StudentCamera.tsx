@@ -44,7 +44,7 @@ export function StudentCamera({
   const settings = useAccountState((state) => state.settings);
   const { intent, latestShot, notice, failure, isWriting, isFinished } = useStore(workflow.store);
   const isShooting = useStore(loop.store, (state) => state.pressCount > 0);
-  const actions = useCameraActions(workflow, session, student);
+  const actions = useCameraActions(engine, session, student);
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const [isTorchOn, setIsTorchOn] = useState(false);

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import type { RootNavigation } from "@/app/routes";
-import type { ShotWorkflow } from "@/capture/shotWorkflow";
+import type { CaptureEngine } from "@/capture/captureEngine";
 import { useDialogs } from "@/components/modals/useDialogs";
 import { useMissingPagesPrompt } from "@/components/modals/useMissingPagesPrompt";
 import type { SessionView, StudentView } from "@/offline/views";
@@ -11,7 +11,7 @@ import { formatCount } from "@/utils/format";
 
 /** The actions that open a dialog over the camera. `isDialogOpen` is true while any of them runs. */
 export function useCameraActions(
-  workflow: ShotWorkflow,
+  { loop, workflow }: CaptureEngine,
   session: SessionView,
   student: StudentView,
 ) {
@@ -30,6 +30,7 @@ export function useCameraActions(
 
   /** Waits for shots in progress, so that the page just shot is not reported missing. */
   async function loadSettledStudent(): Promise<StudentView> {
+    if (student.progress.status !== "complete") await loop.waitUntilStopped();
     await workflow.waitForSaves();
     return workflow.getSession()?.students.find(({ id }) => id === student.id) ?? student;
   }
