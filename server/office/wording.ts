@@ -17,3 +17,22 @@ export function formatMegabytes(byteCount: number): string {
 export function formatRosterNo(rosterNo: number, digitCount = 2): string {
   return String(rosterNo).padStart(digitCount, "0");
 }
+
+/** Orders "7B" before "10A", and ignores case. */
+export const compareNames = new Intl.Collator("en", { numeric: true, sensitivity: "accent" })
+  .compare;
+
+type EditedValue = string | number | null;
+
+/** Returns a sentence that lists the fields whose value changed, with both values. */
+export function describeEdits(
+  subject: string,
+  fields: Record<string, [before: EditedValue, after: EditedValue]>,
+): string {
+  const edits = Object.entries(fields)
+    .filter(([, [before, after]]) => before !== after)
+    .map(([label, [before, after]]) => `${label} from ${before ?? "none"} to ${after ?? "none"}`);
+  return edits.length === 0
+    ? `Saved ${subject} with no changes.`
+    : `Changed ${subject}: ${edits.join("; ")}.`;
+}

@@ -13,7 +13,7 @@ import { importPages } from "./pageImport";
 import { drawForm } from "./pdfForms";
 import { POINTS_PER_MM, TEXT_MARGIN } from "./sheetLayout";
 import { createTextLabel, drawTextLabel, type TextLabel } from "./textLabel";
-import { type ShapedText, shapeText } from "./textShaping";
+import { canShapeText, type ShapedText, shapeText } from "./textShaping";
 
 const HEADER_BASELINE_OFFSET = 11 * POINTS_PER_MM;
 const FOOTER_BASELINE = 13 * POINTS_PER_MM;
@@ -39,15 +39,14 @@ export interface PrintJob {
 }
 
 /** Returns "No. 3 · Name", or only the number if a character of the name has no glyph. */
-export async function shapeStudentLabel({
+async function shapeStudentLabel({
   rosterNo,
   displayName,
 }: Pick<NamedBooklet, "rosterNo" | "displayName">): Promise<ShapedText> {
   const number = `No. ${rosterNo}`;
-  if (displayName === null) return shapeText(number);
+  if (displayName === null || !(await canShapeText(displayName))) return shapeText(number);
   // U+2068 and U+2069 isolate the name, so that it has its own base direction.
-  const label = await shapeText(`${number} · \u2068${displayName}\u2069`);
-  return label.unsupportedCharacters.length === 0 ? label : shapeText(number);
+  return shapeText(`${number} · \u2068${displayName}\u2069`);
 }
 
 function drawHeader(page: PDFPage, studentLabel: TextLabel, paperCodeLabel: TextLabel): void {

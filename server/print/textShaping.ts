@@ -14,8 +14,6 @@ export interface ShapedText {
   text: string;
   glyphs: PositionedGlyph[];
   width: number;
-  /** Characters that no bundled font covers. They are not in `glyphs`. */
-  unsupportedCharacters: string[];
 }
 
 /** A substring with one font and one direction. `start` is its UTF-16 offset in the line. */
@@ -69,16 +67,22 @@ async function splitIntoRuns(text: string): Promise<TextRun[]> {
   return runs.sort((a, b) => visualOrder.indexOf(a.start) - visualOrder.indexOf(b.start));
 }
 
-/** Applies the Unicode bidirectional algorithm, font fallback and OpenType shaping to one line. */
+/** Whether the bundled fonts cover every visible character of `text`. */
+export async function canShapeText(text: string): Promise<boolean> {
+  const runs = await splitIntoRuns(text.normalize("NFC"));
+  return runs.every((run) => run.font !== null || listVisibleCodePoints(run.text).length === 0);
+}
+
+/**
+ * Applies the Unicode bidirectional algorithm, font fallback and OpenType shaping to one line.
+ * Characters without a glyph are left out.
+ */
 export async function shapeText(text: string): Promise<ShapedText> {
   const harfbuzz = await import("harfbuzzjs");
-  const shaped: ShapedText = { text, glyphs: [], width: 0, unsupportedCharacters: [] };
+  const shaped: ShapedText = { text, glyphs: [], width: 0 };
 
   for (const run of await splitIntoRuns(text.normalize("NFC"))) {
-    if (run.font === null) {
-      shaped.unsupportedCharacters.push(...run.text.replace(IGNORABLE_PATTERN, ""));
-      continue;
-    }
+    if (run.font === null) continue;
     const { font } = run.font;
     const buffer = new harfbuzz.Buffer();
     buffer.addText(run.text);

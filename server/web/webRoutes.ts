@@ -3,6 +3,7 @@ import helmet from "@fastify/helmet";
 import type { FastifyPluginAsync } from "fastify";
 
 import { signInRoutes } from "@/server/auth/signInRoutes";
+import { officeRoutes } from "@/server/office/officeRoutes";
 import type { ServerPorts } from "@/server/ports";
 
 import { assetRoutes } from "./assetRoutes";
@@ -15,4 +16,5 @@ export const webRoutes: FastifyPluginAsync<{ ports: ServerPorts }> = async (app,
 
   await app.register(assetRoutes);
   await app.register(signInRoutes, { ports });
+  await app.register(officeRoutes, { ports });
 };

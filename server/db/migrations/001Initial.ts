@@ -99,6 +99,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       foreign key (school_id, session_id) references sessions (school_id, id) on delete cascade,
       foreign key (school_id, student_id) references students (school_id, id) on delete cascade
     );
+    create index on booklets (student_id);
 
     create table captures (
       id uuid primary key,
