@@ -3,7 +3,8 @@ import type { VerdictSession } from "@/rules/verdictTypes";
 import type { PageReading } from "@/vision/types";
 
 import { getMarkerWarning, type Hint } from "./hints";
-import type { SheetHistory, SheetSignature } from "./sheetHistory";
+import type { SheetHistory } from "./sheetHistory";
+import type { SheetSignature } from "./sheetSignature";
 
 /** Autofocus can hunt for seconds. Only a blur that outlasts it is put to the teacher. */
 const QUALITY_RETRY_MS = 4000;

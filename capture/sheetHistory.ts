@@ -1,59 +1,7 @@
-import type { PageReading, Photo } from "@/vision/types";
-
-import { computeInkMap, countDifferentBlocks, type InkMap, rotateInkMapHalfTurn } from "./inkMap";
-
-const MAX_SAME_BLOCK_COUNT = 2;
-/** Fewer differing blocks than this may come from a fingertip, a pen or a hard shadow. */
-const MIN_DISTINCT_BLOCK_COUNT = 13;
-
-/** What identifies a physical sheet from one still to the next. */
-export interface SheetSignature {
-  pageNo: number | null;
-  paperCode: string | null;
-  bookletId: string | null;
-  /** Null if no page edges were found. */
-  inkMap: InkMap | null;
-}
+import { haveCompatibleNumbers, isSameSheet, type SheetSignature } from "./sheetSignature";
 
 export interface SheetRecord extends SheetSignature {
   studentId: string;
-}
-
-export async function readSheetSignature(
-  photo: Photo,
-  reading: PageReading,
-): Promise<SheetSignature> {
-  return {
-    pageNo: (reading.marker ?? reading.footer)?.pageNo ?? null,
-    paperCode: reading.marker?.paperCode ?? null,
-    bookletId: reading.marker?.bookletId ?? null,
-    inkMap: reading.corners && computeInkMap(await photo.readOverview(reading.geometry)),
-  };
-}
-
-export function compareSheets(
-  a: SheetSignature,
-  b: SheetSignature,
-): "same" | "unsure" | "different" {
-  if (!haveCompatibleNumbers(a, b)) return "different";
-  if (a.bookletId !== null && b.bookletId !== null) return "same";
-
-  const hasSamePageNo = a.pageNo === b.pageNo;
-  if (!a.inkMap || !b.inkMap) return hasSamePageNo ? "unsure" : "different";
-
-  let blockCount = countDifferentBlocks(a.inkMap, b.inkMap, MIN_DISTINCT_BLOCK_COUNT);
-  // Only a marker or a footer tells which way up a page is.
-  if (blockCount > 0 && (a.pageNo === null || b.pageNo === null)) {
-    blockCount = countDifferentBlocks(a.inkMap, rotateInkMapHalfTurn(b.inkMap), blockCount);
-  }
-  if (blockCount <= MAX_SAME_BLOCK_COUNT) return "same";
-  return blockCount < MIN_DISTINCT_BLOCK_COUNT && hasSamePageNo ? "unsure" : "different";
-}
-
-function haveCompatibleNumbers(a: SheetSignature, b: SheetSignature): boolean {
-  return (["pageNo", "paperCode", "bookletId"] as const).every(
-    (field) => a[field] === null || b[field] === null || a[field] === b[field],
-  );
 }
 
 /** The sheets of the booklet in hand, so that hands-free shoots each of them once. */
@@ -106,24 +54,26 @@ export class SheetHistory {
 
   /** Whether the sheet has not left the view since its shot, or is filed under `studentId`. */
   isRepeat(signature: SheetSignature, studentId: string): boolean {
-    const { recordInView } = this;
-    if (recordInView) {
-      const similarity = compareSheets(recordInView, signature);
-      if (similarity === "same") return true;
-      // A doubtful page 1 may open the next student's booklet, so it is shot and questioned.
-      if (similarity === "unsure")
-        return recordInView.studentId === studentId || signature.pageNo !== 1;
+    // Page 1 may open the next booklet, so a doubtful one is shot and questioned, not skipped.
+    const mayOpenBooklet = signature.pageNo === 1;
+
+    if (this.recordInView) {
+      const expectsNewSheet = mayOpenBooklet && this.recordInView.studentId !== studentId;
+      const tolerance = expectsNewSheet ? "moved" : "obscured";
+      if (isSameSheet(this.recordInView, signature, tolerance)) return true;
     }
     return this.filedRecords.some(
-      (record) => record.studentId === studentId && compareSheets(record, signature) === "same",
+      (record) =>
+        record.studentId === studentId &&
+        isSameSheet(record, signature, mayOpenBooklet ? "exact" : "moved"),
     );
   }
 
   resemblesOtherStudentsSheet(signature: SheetSignature, studentId: string): boolean {
-    return this.filedRecords.some((record) => {
-      if (record.studentId === studentId) return false;
-      const similarity = compareSheets(record, signature);
-      return record === this.recordInView ? similarity !== "different" : similarity === "same";
-    });
+    return this.filedRecords.some(
+      (record) =>
+        record.studentId !== studentId &&
+        isSameSheet(record, signature, record === this.recordInView ? "obscured" : "moved"),
+    );
   }
 }

@@ -1,7 +1,7 @@
 import type { ShotIntent } from "@/rules/verdictTypes";
 import type { PageReading, Photo } from "@/vision/types";
 
-import type { SheetSignature } from "./sheetHistory";
+import type { SheetSignature } from "./sheetSignature";
 
 /** The state of the screen at the moment of a shot. Later changes do not affect the shot. */
 export interface ShotContext {
