@@ -1,9 +1,9 @@
 import { convertToGray } from "./grayImage";
 import { estimateIllumination } from "./illumination";
 import { createSize } from "./math";
-import { PAGE_LONG_SIDE_MM, WHOLE_PAGE } from "./pageGeometry";
+import { PAGE_LONG_SIDE_MM, type PageRegion, WHOLE_PAGE } from "./pageGeometry";
 import type { PageSampler } from "./skia/sampler";
-import type { GrayImage, PageGeometry, Size } from "./types";
+import type { GrayImage, PageGeometry, Point, Size } from "./types";
 
 /** The side of a cell, in millimetres and in overview pixels. */
 export const CELL_SIZE = 3;
@@ -69,4 +69,14 @@ export function createPageOverview(
   const { maxima, sums } = summarizeCells(pixels, cellCount);
   const illumination = estimateIllumination(maxima);
   return { geometry, pixels, illumination, ink: measureInk(sums, illumination) };
+}
+
+/** Converts a square whose `center` and `radius` are in cells to page coordinates. */
+export function getSquareRegion({ ink }: PageOverview, center: Point, radius: number): PageRegion {
+  return {
+    left: (center.x - radius) / ink.width,
+    top: (center.y - radius) / ink.height,
+    right: (center.x + radius) / ink.width,
+    bottom: (center.y + radius) / ink.height,
+  };
 }

@@ -71,7 +71,7 @@ export async function readPage(images: PhotoImages): Promise<PageReading> {
   );
 
   const hasDefect: Record<QualityFlag, boolean> = {
-    blurred: detectBlur(samplePage, overview),
+    blurred: detectBlur(samplePage, overview, outline !== null),
     glare: detectGlare(overview),
     cut_off: outline !== null && detectCutOff(outline, overview, photoSize),
   };

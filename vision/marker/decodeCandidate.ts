@@ -2,7 +2,7 @@ import { decodeQR } from "qr/decode.js";
 
 import { padBox, summarizeBox } from "@/vision/grayImage";
 import type { PageRegion } from "@/vision/pageGeometry";
-import type { PageOverview } from "@/vision/pageOverview";
+import { getSquareRegion, type PageOverview } from "@/vision/pageOverview";
 import type { GrayTransform } from "@/vision/skia/mesh";
 import type { PageSampler } from "@/vision/skia/sampler";
 import type { Quad, RgbaImage } from "@/vision/types";
@@ -18,7 +18,7 @@ export interface DecodedCode {
   quarterTurns: number;
 }
 
-export function decodeCode(image: RgbaImage): DecodedCode | null {
+function decodeCode(image: RgbaImage): DecodedCode | null {
   let bounds: Quad | undefined;
   let text: string;
   try {
@@ -36,16 +36,10 @@ export function decodeCode(image: RgbaImage): DecodedCode | null {
 }
 
 /** A square with room for the quiet zone, and for the corners of a code at 45°. */
-function getCropRegion({ ink }: PageOverview, { box }: CodeCandidate): PageRegion {
+function getCropRegion(overview: PageOverview, { box }: CodeCandidate): PageRegion {
   const radius = 0.7 * Math.max(box.right - box.left, box.bottom - box.top) + 1;
-  const centerX = (box.left + box.right) / 2;
-  const centerY = (box.top + box.bottom) / 2;
-  return {
-    left: (centerX - radius) / ink.width,
-    top: (centerY - radius) / ink.height,
-    right: (centerX + radius) / ink.width,
-    bottom: (centerY + radius) / ink.height,
-  };
+  const center = { x: (box.left + box.right) / 2, y: (box.top + box.bottom) / 2 };
+  return getSquareRegion(overview, center, radius);
 }
 
 /** Stretches a faded or dim code to full contrast. The decoder treats low contrast as blank. */

@@ -1,7 +1,12 @@
 import { type Box, filterRows, padBox, summarizeBox } from "@/vision/grayImage";
 import type { GrayImage } from "@/vision/types";
 
-/** Of 255. Half of a code is ink, so this admits a code only 15% darker than the paper. */
+/**
+ * Half of a code is ink, so this admits a code 16% darker than the paper. A fainter one may be the
+ * next sheet's code showing through.
+ */
+const MIN_CODE_COVERAGE = 0.08;
+/** Of 255. */
 const MIN_CELL_COVERAGE = 9;
 /** A box grows while the next row or column has this share of its coverage. */
 const MIN_GROWTH_COVERAGE = 0.5;
@@ -83,5 +88,7 @@ export function findCodeCandidates(ink: GrayImage): CodeCandidate[] {
     }
     candidates.push(createCandidate(ink, box));
   }
-  return candidates.sort((a, b) => b.score - a.score);
+  return candidates
+    .filter(({ coverage }) => coverage >= MIN_CODE_COVERAGE)
+    .sort((a, b) => b.score - a.score);
 }

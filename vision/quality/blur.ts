@@ -1,11 +1,12 @@
-import { convertToGray } from "@/vision/grayImage";
 import { clamp } from "@/vision/math";
 import { getPixelsPerMm } from "@/vision/pageGeometry";
-import { CELL_SIZE, type PageOverview } from "@/vision/pageOverview";
+import { CELL_SIZE, getSquareRegion, type PageOverview } from "@/vision/pageOverview";
 import type { PageSampler } from "@/vision/skia/sampler";
 import type { GrayImage, Point } from "@/vision/types";
 
-const PATCH_SIZE = 48;
+import { measureSharpness } from "./sharpness";
+
+const PATCH_SIZE = { width: 48, height: 48 };
 const PATCH_PIXELS_PER_MM = 4;
 const MAX_PATCH_COUNT = 8;
 /** The page is divided into this many zones each way, and each offers one patch. */
@@ -14,12 +15,8 @@ const ZONE_COUNT = 4;
 const BORDER_CELL_COUNT = 5;
 /** Of 255: the difference in coverage between neighbouring cells that indicates writing. */
 const MIN_INK_DETAIL = 8;
-
-/** The distance in pixels over which even a blurred edge shows its full contrast. */
-const WIDE_STEP = 6;
-/** A direction counts if it has this share of the patch's contrast. Along a ruled line it has not. */
-const MIN_DIRECTION_CONTRAST = 0.35;
-const MIN_SHARPNESS = 0.4;
+/** Reached at a defocus of about 0.3 mm (Gaussian sigma), or a shake of about 1.5 mm. */
+const MIN_SHARPNESS = 0.305;
 
 /** Returns the cells with the most detail, at most one for each zone. */
 function findWritingCells({ data, width, height }: GrayImage): Point[] {
@@ -42,59 +39,25 @@ function findWritingCells({ data, width, height }: GrayImage): Point[] {
     .slice(0, MAX_PATCH_COUNT);
 }
 
-/** The largest level differences over one pixel and over `WIDE_STEP` pixels, in one direction. */
-function measureSteps({ data, width, height }: GrayImage, stride: number) {
-  const reach = WIDE_STEP / 2;
-  const wideStride = reach * stride;
-  let narrow = 0;
-  let wide = 0;
-  for (let y = reach; y < height - reach; y++) {
-    const rowEnd = (y + 1) * width - reach;
-    // Every third pixel, staggered by row, still crosses every edge.
-    for (let index = y * width + reach + (y % 3); index < rowEnd; index += 3) {
-      const narrowStep = data[index + stride] - data[index];
-      const wideStep = data[index + wideStride] - data[index - wideStride];
-      if (narrowStep * narrowStep > narrow) narrow = narrowStep * narrowStep;
-      if (wideStep * wideStep > wide) wide = wideStep * wideStep;
-    }
-  }
-  return { narrow: Math.sqrt(narrow), wide: Math.sqrt(wide) };
-}
-
-/**
- * The share of an edge's contrast that falls within one pixel, in the patch's worst direction:
- * camera shake blurs only along its own direction. The ratio is the same for pencil and for ink.
- */
-function measureSharpness(patch: GrayImage): number {
-  const { width } = patch;
-  const steps = [1, width - 1, width, width + 1].map((stride) => measureSteps(patch, stride));
-  const minContrast = MIN_DIRECTION_CONTRAST * Math.max(1, ...steps.map(({ wide }) => wide));
-  const ratios = steps
-    .filter(({ wide }) => wide >= minContrast)
-    .map(({ narrow, wide }) => narrow / wide);
-  return Math.min(1, ...ratios);
-}
-
-export function measurePatches(samplePage: PageSampler, { geometry, ink }: PageOverview): number[] {
-  // A small photo is judged in its own pixels: retaking it would not add any.
-  const pixelsPerMm = clamp(getPixelsPerMm(geometry) / 1.25, 1, PATCH_PIXELS_PER_MM);
-  const radius = PATCH_SIZE / 2 / pixelsPerMm / CELL_SIZE;
-  return findWritingCells(ink).map(({ x, y }) => {
-    const region = {
-      left: (x - radius) / ink.width,
-      top: (y - radius) / ink.height,
-      right: (x + radius) / ink.width,
-      bottom: (y + radius) / ink.height,
-    };
-    return measureSharpness(
-      convertToGray(samplePage(geometry, region, { width: PATCH_SIZE, height: PATCH_SIZE })),
-    );
-  });
+function getPatchResolution({ geometry }: PageOverview, hasOutline: boolean): number {
+  // A page that overfills the frame is magnified, and so is its blur.
+  const pixelsPerMm = hasOutline ? PATCH_PIXELS_PER_MM : 0.75 * PATCH_PIXELS_PER_MM;
+  // A small photo is judged in its own pixels: a retake would not add any.
+  return clamp(0.8 * getPixelsPerMm(geometry), 1, pixelsPerMm);
 }
 
 /** Judges the writing, not the page as a whole, so a blank page is never blurred. */
-export function detectBlur(samplePage: PageSampler, overview: PageOverview): boolean {
-  const patches = measurePatches(samplePage, overview);
-  const blurredCount = patches.filter((sharpness) => sharpness < MIN_SHARPNESS).length;
-  return blurredCount >= 2 && blurredCount > patches.length / 2;
+export function detectBlur(
+  samplePage: PageSampler,
+  overview: PageOverview,
+  hasOutline: boolean,
+): boolean {
+  const { geometry, ink } = overview;
+  const radius = PATCH_SIZE.width / 2 / getPatchResolution(overview, hasOutline) / CELL_SIZE;
+  const measurements = findWritingCells(ink).flatMap((center) => {
+    const patch = samplePage(geometry, getSquareRegion(overview, center, radius), PATCH_SIZE);
+    return measureSharpness(patch) ?? [];
+  });
+  const blurredCount = measurements.filter((sharpness) => sharpness < MIN_SHARPNESS).length;
+  return blurredCount >= 2 && blurredCount > measurements.length / 2;
 }

@@ -2,7 +2,7 @@ import { type Box, padBox, summarizeBox } from "@/vision/grayImage";
 import { getBytePercentile } from "@/vision/math";
 import type { PageOverview } from "@/vision/pageOverview";
 
-const CLIPPED_LEVEL = 251;
+export const CLIPPED_LEVEL = 251;
 /** If most of the paper is brighter than this, the photo is high-key rather than glaring. */
 const MAX_PAPER_LEVEL = 244;
 /** In cells: 9 mm, the height of one handwritten line. */
@@ -11,7 +11,7 @@ const MIN_BLOCK_COUNT = 4;
 /** Sunlight or a lamp on one side of the page reaches its border. A reflection is a spot. */
 const MAX_BORDER_BLOCK_SHARE = 0.1;
 /** Of 255: the mean ink coverage around a spot that shows it lies among writing. */
-const MIN_SURROUNDING_COVERAGE = 2;
+const MIN_SURROUNDING_COVERAGE = 1;
 const SURROUNDING_CELL_COUNT = 6;
 
 /** Returns the blocks in which the sensor clipped and no mark survives. */
@@ -47,7 +47,7 @@ export function detectGlare(overview: PageOverview): boolean {
   const blankCoverage = getBytePercentile(ink.data, 0.25);
   const blocksInWriting = blocks.filter((block) => {
     const { mean } = summarizeBox(ink, padBox(block, SURROUNDING_CELL_COUNT));
-    return mean - blankCoverage >= MIN_SURROUNDING_COVERAGE / 2;
+    return mean - blankCoverage >= MIN_SURROUNDING_COVERAGE;
   });
   return blocksInWriting.length >= MIN_BLOCK_COUNT;
 }

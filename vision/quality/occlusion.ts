@@ -31,6 +31,10 @@ function getDepth({ width, height }: PageSurface, index: number): number {
   return Math.min(x, y, width - 1 - x, height - 1 - y);
 }
 
+function getNeighbors(index: number, width: number): number[] {
+  return [index - 1, index + 1, index - width, index + width];
+}
+
 /** Flood-fills skin colour from the border: a hand enters from outside, unlike a printed picture. */
 function findSkinRegion({ width, height, colors, paper }: PageSurface) {
   const region = new Set<number>();
@@ -45,7 +49,7 @@ function findSkinRegion({ width, height, colors, paper }: PageSurface) {
 
   // Iterating a Set also visits the items that are added meanwhile.
   for (const index of region) {
-    for (const neighbor of [index - 1, index + 1, index - width, index + width]) {
+    for (const neighbor of getNeighbors(index, width)) {
       if (neighbor < 0 || neighbor >= colors.length || region.has(neighbor)) continue;
       if (!addIfSkin(neighbor)) boundary.push([index, neighbor]);
     }
@@ -73,7 +77,10 @@ export function detectOcclusion(surface: PageSurface, readColor: ColorReader): b
   const isInWritingArea = (index: number) =>
     getDepth(surface, index) * SAMPLE_SPACING_MM >= HOLDING_DEPTH_MM;
   const { region, boundary } = findSkinRegion(surface);
-  if ([...region].filter(isInWritingArea).length < MIN_COVERED_SAMPLE_COUNT) return false;
+  const isSolid = (index: number) =>
+    getNeighbors(index, surface.width).filter((neighbor) => region.has(neighbor)).length >= 3;
+  const coveredCount = [...region].filter(isInWritingArea).filter(isSolid).length;
+  if (coveredCount < MIN_COVERED_SAMPLE_COUNT) return false;
 
   // A shadow filled by a warm lamp has the colour of skin, but its boundary is gradual.
   const { points, paper } = surface;

@@ -3,6 +3,8 @@ import { createSize, getBytePercentile } from "@/vision/math";
 import { PAGE_LONG_SIDE_MM, projectGrid } from "@/vision/pageGeometry";
 import type { PageGeometry, Point, Size } from "@/vision/types";
 
+import { CLIPPED_LEVEL } from "./glare";
+
 export const SAMPLE_SPACING_MM = 8;
 /** Keeps the outermost samples on the paper. */
 const INNER_PAGE = { left: 0.015, top: 0.015, right: 0.985, bottom: 0.985 };
@@ -15,7 +17,10 @@ export interface PageSurface extends Size {
   paper: Color;
 }
 
-function estimatePaperColor(colors: Color[]): Color {
+function estimatePaperColor(allColors: Color[]): Color {
+  // Overexposed paper is white whatever the colour of the light.
+  const unclippedColors = allColors.filter(({ red }) => red < CLIPPED_LEVEL);
+  const colors = unclippedColors.length >= allColors.length / 4 ? unclippedColors : allColors;
   const levels = colors.map(({ level }) => level);
   // Darker samples are ink, shadow or skin. The brightest may be glare.
   const minLevel = getBytePercentile(levels, 0.6);
