@@ -111,6 +111,7 @@ export function renderSheet(options: SheetOptions): Sheet {
   for (const code of options.extraCodes ?? []) {
     drawCode(context, sheet.random, sheet, { position: "bottom-left", ...code });
   }
+  context.fillStyle = "#000";
   options.draw?.(context, { widthMm, heightMm });
 
   return { ...readCanvas(canvas), widthMm, heightMm, regions: normalizeRegions(regions, sheet) };
