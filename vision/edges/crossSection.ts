@@ -9,12 +9,19 @@ export interface CrossSection {
   inside: Color;
   outside: Color;
   insideLikeness: number;
+  /** From 0 to 1. It is highest with paper inside and another surface outside. */
+  strength: number;
 }
 
 const SURFACE_OFFSETS = [1.5, 2.75, 4];
 
 /** The brightest of a few pixels beside the edge: ink only darkens, so this skips the writing. */
-function sampleSurface(frame: Raster, point: Point, directionX: number, directionY: number): Color {
+export function sampleSurface(
+  frame: Raster,
+  point: Point,
+  directionX: number,
+  directionY: number,
+): Color {
   let brightestIndex = 0;
   let maxLevel = -1;
   for (let sample = 0; sample < SURFACE_OFFSETS.length; sample++) {
@@ -41,11 +48,16 @@ export function sampleCrossSection(
 ): CrossSection {
   const inside = sampleSurface(frame, point, -line.normalX, -line.normalY);
   const outside = sampleSurface(frame, point, line.normalX, line.normalY);
-  return { inside, outside, insideLikeness: getPaperLikeness(inside, paper) };
+  const insideLikeness = getPaperLikeness(inside, paper);
+  return {
+    inside,
+    outside,
+    insideLikeness,
+    strength: getEdgeStrength(inside, outside, insideLikeness),
+  };
 }
 
-/** From 0 to 1. It is highest with paper inside and another surface outside. */
-export function getEdgeStrength({ inside, outside, insideLikeness }: CrossSection): number {
+function getEdgeStrength(inside: Color, outside: Color, insideLikeness: number): number {
   const step = inside.brightness - outside.brightness;
   const difference = (step > 0 ? step : -0.5 * step) + 2 * getChromaDistance(inside, outside);
   return (0.15 + 0.85 * insideLikeness) * (0.35 + 0.65 * normalize(difference, 0.02, 0.2));

@@ -1,8 +1,9 @@
+import { getDistance } from "@/vision/math";
 import type { Point } from "@/vision/types";
 
-import { getEdgeStrength, sampleCrossSection } from "./crossSection";
-import { fitLine, getDistance, getOffset, getPosition, joinPoints, type Line } from "./geometry";
-import type { Color, Raster } from "./raster";
+import { sampleCrossSection, sampleSurface } from "./crossSection";
+import { fitLine, getOffset, getPosition, joinPoints, type Line } from "./geometry";
+import { type Color, getChromaDistance, type Raster } from "./raster";
 import { type Channel, traceEdges } from "./traceEdges";
 
 /** A straight or gently bowed edge, and the traced points that it was fitted to. */
@@ -11,12 +12,16 @@ export interface EdgeLine {
   points: Point[];
   /** The traced length, weighted by how much it looks like a page's edge. */
   weight: number;
+  /** From 0 to 1: how closely the surface between the edge and the centre matches the paper. */
+  interiorMatch: number;
 }
 
 const MIN_SEGMENT_POINT_COUNT = 5;
 const MAX_SEGMENT_COUNT = 160;
-const MIN_CENTER_DISTANCE = 6;
-const MAX_LINES_PER_DIRECTION = 7;
+/** A line closer than this to the centre has no clear inside. */
+export const MIN_CENTER_DISTANCE = 6;
+const MAX_LINES_PER_DIRECTION = 9;
+const INTERIOR_FRACTIONS = [1, 0.9, 0.75];
 
 const LUMINANCE: Channel = { red: 0.25, green: 0.4, blue: 0.35, minContrast: 0.008 };
 
@@ -40,22 +45,43 @@ function splitTrace(points: Point[]): Point[][] {
       splitIndex = index;
     }
   }
-  if (maxDeviation <= 0.5 + 0.025 * getDistance(points[0], last)) return [points];
+  if (maxDeviation <= 0.5 + 0.02 * getDistance(points[0], last)) return [points];
   return [...splitTrace(points.slice(0, splitIndex + 1)), ...splitTrace(points.slice(splitIndex))];
+}
+
+/** The worst match with the paper on the way from `point` to the centre. */
+function measureInteriorMatch(frame: Raster, paper: Color, line: Line, point: Point): number {
+  let match = 1;
+  for (const fraction of INTERIOR_FRACTIONS) {
+    const color = sampleSurface(
+      frame,
+      { x: point.x * fraction, y: point.y * fraction },
+      -line.normalX,
+      -line.normalY,
+    );
+    const difference =
+      Math.abs(color.brightness - paper.brightness) + 4 * getChromaDistance(color, paper);
+    match = Math.min(match, 1 / (1 + (difference / 0.4) ** 2));
+  }
+  return match;
 }
 
 function createSegment(frame: Raster, paper: Color, points: Point[]): EdgeLine {
   const line = fitLine(points);
   const sampleCount = points.length < 12 ? 1 : 3;
   let strength = 0;
+  let interiorMatch = 0;
   for (let index = 0; index < sampleCount; index++) {
     const point = points[Math.floor(((index + 0.5) / sampleCount) * points.length)];
-    strength += getEdgeStrength(sampleCrossSection(frame, paper, line, point)) / sampleCount;
+    strength += sampleCrossSection(frame, paper, line, point).strength / sampleCount;
+    interiorMatch = Math.max(interiorMatch, measureInteriorMatch(frame, paper, line, point));
   }
+  const length = getDistance(points[0], points[points.length - 1]);
   return {
     line,
     points,
-    weight: strength * (getDistance(points[0], points[points.length - 1]) - 8),
+    interiorMatch,
+    weight: strength ** 1.5 * (length - 8) * (0.25 + interiorMatch),
   };
 }
 
@@ -68,7 +94,7 @@ function isCollinear(edge: EdgeLine, segment: EdgeLine): boolean {
   const center = getPosition(line, edge.points[edge.points.length >> 1]);
   return [first, last].every(
     (point) =>
-      Math.abs(getOffset(line, point)) < 0.6 + 0.012 * Math.abs(getPosition(line, point) - center),
+      Math.abs(getOffset(line, point)) < 0.45 + 0.012 * Math.abs(getPosition(line, point) - center),
   );
 }
 
@@ -106,7 +132,7 @@ function selectEdges(edges: EdgeLine[]): EdgeLine[] {
   const getPriority = (edge: EdgeLine) => edge.weight * (edge.line.distance + 40);
   const selected: EdgeLine[] = [];
   for (const edge of edges.sort((a, b) => getPriority(b) - getPriority(a))) {
-    if (edge.weight < 3) continue;
+    if (edge.weight < 1.5) continue;
     const { normalX, normalY } = edge.line;
     const rivals = selected.filter(
       ({ line }) => line.normalX * normalX + line.normalY * normalY > 0.8,

@@ -10,18 +10,10 @@ export interface Line {
   distance: number;
 }
 
-export function clamp(value: number, min: number, max: number): number {
-  return value < min ? min : value > max ? max : value;
-}
-
 /** Maps `value` linearly so that `zeroAt` gives 0 and `oneAt` gives 1, and clamps the result. */
 export function normalize(value: number, zeroAt: number, oneAt: number): number {
   const fraction = (value - zeroAt) / (oneAt - zeroAt);
   return fraction < 0 ? 0 : fraction > 1 ? 1 : fraction;
-}
-
-export function getDistance(from: Point, to: Point): number {
-  return Math.hypot(to.x - from.x, to.y - from.y);
 }
 
 /** Positive outside the line. */
@@ -90,8 +82,4 @@ export function intersectLines(first: Line, second: Line): Point {
 /** Corner i is where side i starts. `sides` holds four lines in clockwise order. */
 export function intersectSides(sides: Line[]): Quad {
   return sides.map((side, index) => intersectLines(sides[(index + 3) % 4], side)) as Quad;
-}
-
-export function getQuadArea([a, b, c, d]: Quad): number {
-  return ((c.x - a.x) * (d.y - b.y) - (c.y - a.y) * (d.x - b.x)) / 2;
 }

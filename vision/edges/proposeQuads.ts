@@ -2,7 +2,13 @@ import type { Quad } from "@/vision/types";
 
 import { getPosition, intersectLines, intersectSides } from "./geometry";
 import type { Raster } from "./raster";
-import { getStationIndex, type SideCandidate } from "./sideCandidates";
+import {
+  getMeanSupport,
+  getStationIndex,
+  getStationRange,
+  type SideCandidate,
+} from "./sideCandidates";
+import { getQuantile } from "./statistics";
 
 export interface QuadProposal {
   /** Clockwise. */
@@ -10,6 +16,8 @@ export interface QuadProposal {
   corners: Quad;
   support: number;
 }
+
+type Cycle = Omit<QuadProposal, "corners">;
 
 /** Where one candidate ends and the next one clockwise starts. */
 interface Corner {
@@ -52,14 +60,10 @@ function getSideSupport({ cumulativeSupport }: SideCandidate, start: Corner, end
   return mean < -0.25 ? -Infinity : mean + total / 60;
 }
 
-/** The `maxCount` quadrilaterals around the photo's centre with the most edge along their sides. */
-export function proposeQuads(
-  frame: Raster,
-  candidates: SideCandidate[],
-  maxCount: number,
-): QuadProposal[] {
+/** Every cycle of four candidates with some support. Each starts at its lowest index, so it occurs once. */
+function enumerateCycles(frame: Raster, candidates: SideCandidate[]): Cycle[] {
   const cornersFrom = candidates.map((candidate) => findCorners(frame, candidates, candidate));
-  const found: { sides: SideCandidate[]; support: number }[] = [];
+  const found: Cycle[] = [];
   candidates.forEach((first, firstIndex) => {
     const closingCorners = cornersFrom.map((corners) =>
       corners.find(({ nextIndex }) => nextIndex === firstIndex),
@@ -85,12 +89,55 @@ export function proposeQuads(
       }
     }
   });
-  return found
-    .sort((a, b) => b.support - a.support)
-    .slice(0, maxCount)
-    .map(({ sides, support }) => ({
-      sides,
-      support,
-      corners: intersectSides(sides.map(({ line }) => line)),
-    }));
+  return found;
+}
+
+/**
+ * About `maxCount` quadrilaterals around the photo's centre with the most edge along their sides.
+ * The first is always the whole frame.
+ */
+export function proposeQuads(
+  frame: Raster,
+  candidates: SideCandidate[],
+  maxCount: number,
+): QuadProposal[] {
+  const borders = candidates.filter((candidate) => candidate.isFrameBorder);
+  const cycles = enumerateCycles(frame, candidates);
+  const minSupport = getQuantile(
+    cycles.map(({ support }) => support),
+    Math.max(0, 1 - maxCount / cycles.length),
+  );
+
+  // The cells of a printed table outnumber and outscore the outline of a page that the frame
+  // cuts, so the best cycle for each combination of borders is kept whatever its rank.
+  const bestByBorders = new Map<number, Cycle>();
+  for (const cycle of cycles) {
+    if (!cycle.sides[0].isFrameBorder) continue;
+    let borderMask = 0;
+    for (let index = 0; index < 4; index++) {
+      if (cycle.sides[index].isFrameBorder) borderMask |= 1 << borders.indexOf(cycle.sides[index]);
+    }
+    if (cycle.support > (bestByBorders.get(borderMask)?.support ?? 0))
+      bestByBorders.set(borderMask, cycle);
+  }
+
+  const selected = new Set([
+    ...cycles.filter(({ support }) => support >= minSupport).slice(0, maxCount + 1),
+    ...bestByBorders.values(),
+  ]);
+  const crops = [...selected].filter(({ sides }) => sides.some((side) => !side.isFrameBorder));
+  return [{ sides: borders, support: 0 }, ...crops].map(({ sides, support }) => ({
+    sides,
+    support,
+    corners: intersectSides(sides.map(({ line }) => line)),
+  }));
+}
+
+/** The mean support along the proposal's least supported side. */
+export function getWeakestSupport({ sides, corners }: QuadProposal): number {
+  return Math.min(
+    ...sides.map((side, index) =>
+      getMeanSupport(side, ...getStationRange(side, corners[index], corners[(index + 1) % 4])),
+    ),
+  );
 }

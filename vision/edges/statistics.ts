@@ -7,3 +7,18 @@ export function getQuantile(values: number[], fraction: number): number {
 export function getMedian(values: number[]): number {
   return getQuantile(values, 0.5);
 }
+
+/** Element i of the result is the sum of the values before index i. */
+export function accumulateValues(values: Float64Array): Float64Array {
+  const count = values.length;
+  const totals = new Float64Array(count + 1);
+  for (let index = 0; index < count; index++) totals[index + 1] = totals[index] + values[index];
+  return totals;
+}
+
+export function applySoftmax(scores: number[]): number[] {
+  const maxScore = Math.max(...scores);
+  const weights = scores.map((score) => Math.exp(score - maxScore));
+  const total = weights.reduce((sum, weight) => sum + weight);
+  return weights.map((weight) => weight / total);
+}

@@ -1,25 +1,13 @@
-import type { Quad } from "@/vision/types";
-
-export interface Size {
-  width: number;
-  height: number;
-}
-
-/** 8-bit RGBA in row-major order. Alpha is ignored. */
-export interface RgbaImage extends Size {
-  data: Uint8Array;
-}
+import type { Quad, RgbaImage, Size } from "@/vision/types";
 
 export interface OutlineRequest {
-  /** The size of the source photo. `codes` and the result are in its pixels. */
+  /** The size of the source photo. The result is in its pixels. */
   photoSize: Size;
-  /** The whole photo, area-averaged to `OUTLINE_FRAME_LONG_SIDE[effort]`. Every pixel is read. */
+  /** The whole photo, area-averaged to `OUTLINE_FRAME_LONG_SIDE[effort]`. */
   frame: RgbaImage;
-  /** The whole photo at about `OUTLINE_DETAIL_LONG_SIDE`. It is sampled sparsely. */
+  /** The whole photo at about `OUTLINE_DETAIL_LONG_SIDE`. */
   detail: RgbaImage;
   effort: OutlineEffort;
-  /** The corners of any QR codes that are already located. */
-  codes?: Quad[];
 }
 
 /** "preview" is the cheaper pass behind the overlay: it does not refine the sides. */
