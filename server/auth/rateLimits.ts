@@ -46,3 +46,13 @@ export async function resetRateLimits(db: Database, limits: readonly RateLimit[]
   const keyHashes = limits.map(({ key }) => hashSecret(key));
   await db.deleteFrom("rateLimits").where("keyHash", "in", keyHashes).execute();
 }
+
+/** Takes back one hit from each limit. */
+export async function refundRateLimits(db: Database, limits: readonly RateLimit[]): Promise<void> {
+  const keyHashes = limits.map(({ key }) => hashSecret(key));
+  await db
+    .updateTable("rateLimits")
+    .set((eb) => ({ hitCount: eb("hitCount", "-", 1) }))
+    .where("keyHash", "in", keyHashes)
+    .execute();
+}

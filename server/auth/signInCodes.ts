@@ -6,7 +6,7 @@ import { type MailMessage, RecipientRejectedError } from "@/server/mail/mailer";
 import type { ServerPorts } from "@/server/ports";
 
 import { emailSchema } from "./email";
-import { consumeRateLimits, resetRateLimits } from "./rateLimits";
+import { consumeRateLimits, refundRateLimits, resetRateLimits } from "./rateLimits";
 import { generateSecret, hashSecret } from "./secrets";
 import { getSignInLimits } from "./signInLimits";
 import { type Account, selectAccounts } from "./tokens";
@@ -77,6 +77,8 @@ export async function requestSignInCode(
     await mailer.send(composeCodeMail(email, code));
   } catch (error) {
     if (error instanceof RecipientRejectedError) return { outcome: "invalid_email" };
+    // Retrying during an outage must not lock the teacher out after it.
+    await refundRateLimits(db, Object.values(limits));
     throw error;
   }
   return { outcome: "sent", challenge, email };

@@ -1,4 +1,4 @@
-import { isValid, process as parseAddress } from "ipaddr.js";
+import ipaddr from "ipaddr.js";
 
 import type { RateLimit } from "./rateLimits";
 
@@ -14,8 +14,8 @@ type SignInAction = keyof typeof SIGN_IN_LIMITS;
 
 /** An IPv4 address, or the /64 prefix of an IPv6 address, since one host can use all of a /64. */
 function getNetwork(ip: string): string {
-  if (!isValid(ip)) return "unknown";
-  return parseAddress(ip).toByteArray().slice(0, 8).join(".");
+  if (!ipaddr.isValid(ip)) return "unknown";
+  return ipaddr.process(ip).toByteArray().slice(0, 8).join(".");
 }
 
 /** The limits on `action`, in the order in which they are consumed. */

@@ -1,78 +1,73 @@
 import { createHash } from "node:crypto";
 
+import type { NotNull } from "kysely";
+
 import type { Database } from "@/server/db/tables";
 
 import { type MediaStorage, MissingObjectError } from "./mediaStorage";
 
-const BATCH_SIZE = 1000;
-const READ_CONCURRENCY = 16;
-const NIL_UUID = "00000000-0000-0000-0000-000000000000";
+/** Also the number of objects read at once. */
+const BATCH_SIZE = 32;
 
-/** A row that points at a stored object. */
-export interface MediaReference {
+export type ObjectState = "intact" | "missing" | "corrupt";
+
+export interface MediaCheck {
   table: "captures" | "exams";
   id: string;
   storageKey: string;
-  /** Null if the row records no hash. */
-  sha256: string | null;
+  state: ObjectState;
 }
 
-export interface MediaCheck extends MediaReference {
-  result: "intact" | "missing" | "corrupt";
-}
-
-/** Pages through the tables by id, so that memory use does not grow with them. */
-export async function* listMediaReferences(db: Database): AsyncIterable<MediaReference[]> {
-  const queries = {
-    captures: db.selectFrom("captures").select(["id", "storageKey", "sha256"]),
-    exams: db
-      .selectFrom("exams")
-      .select((eb) => [
-        "id",
-        eb.ref("sourcePdfKey").$notNull().as("storageKey"),
-        eb.lit(null).as("sha256"),
-      ])
-      .where("sourcePdfKey", "is not", null),
-  };
-
-  for (const table of ["captures", "exams"] as const) {
-    let lastId: string | undefined;
-    do {
-      const rows = await db
-        .selectFrom(queries[table].$castTo<Omit<MediaReference, "table">>().as("reference"))
-        .selectAll()
-        .where("id", lastId === undefined ? ">=" : ">", lastId ?? NIL_UUID)
-        .orderBy("id")
-        .limit(BATCH_SIZE)
-        .execute();
-      yield rows.map((row) => ({ ...row, table }));
-      lastId = rows.at(-1)?.id;
-    } while (lastId !== undefined);
-  }
-}
-
-async function checkReference(
+/** Without `expectedSha256`, any readable object is intact. */
+export async function checkObject(
   storage: MediaStorage,
-  reference: MediaReference,
-): Promise<MediaCheck> {
+  key: string,
+  expectedSha256?: string,
+): Promise<ObjectState> {
   try {
     const sha256 = createHash("sha256")
-      .update(await storage.read(reference.storageKey))
+      .update(await storage.read(key))
       .digest("hex");
-    const isIntact = reference.sha256 === null || reference.sha256 === sha256;
-    return { ...reference, result: isIntact ? "intact" : "corrupt" };
+    return expectedSha256 === undefined || expectedSha256 === sha256 ? "intact" : "corrupt";
   } catch (error) {
-    if (error instanceof MissingObjectError) return { ...reference, result: "missing" };
+    if (error instanceof MissingObjectError) return "missing";
     throw error;
   }
 }
 
-/** Reads the stored bytes of every row and compares them with the row's hash. */
-export async function* verifyMedia(db: Database, storage: MediaStorage): AsyncIterable<MediaCheck> {
-  for await (const references of listMediaReferences(db)) {
-    for (let index = 0; index < references.length; index += READ_CONCURRENCY) {
-      const group = references.slice(index, index + READ_CONCURRENCY);
-      yield* await Promise.all(group.map((reference) => checkReference(storage, reference)));
-    }
+async function* verifyCaptures(db: Database, storage: MediaStorage): AsyncIterable<MediaCheck> {
+  const query = db
+    .selectFrom("captures")
+    .select(["id", "storageKey", "sha256"])
+    .orderBy("id")
+    .limit(BATCH_SIZE);
+
+  let rows = await query.execute();
+  while (rows.length > 0) {
+    yield* await Promise.all(
+      rows.map(async ({ id, storageKey, sha256 }): Promise<MediaCheck> => {
+        const state = await checkObject(storage, storageKey, sha256);
+        return { table: "captures", id, storageKey, state };
+      }),
+    );
+    rows = await query.where("id", ">", rows[rows.length - 1].id).execute();
   }
+}
+
+async function* verifyExamPapers(db: Database, storage: MediaStorage): AsyncIterable<MediaCheck> {
+  const rows = await db
+    .selectFrom("exams")
+    .select(["id", "sourcePdfKey as storageKey"])
+    .where("sourcePdfKey", "is not", null)
+    .$narrowType<{ storageKey: NotNull }>()
+    .execute();
+  for (const { id, storageKey } of rows) {
+    yield { table: "exams", id, storageKey, state: await checkObject(storage, storageKey) };
+  }
+}
+
+/** Reads the stored bytes of every row that has any. */
+export async function* verifyMedia(db: Database, storage: MediaStorage): AsyncIterable<MediaCheck> {
+  yield* verifyCaptures(db, storage);
+  yield* verifyExamPapers(db, storage);
 }

@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto";
 import { Readable } from "node:stream";
 import { finished } from "node:stream/promises";
 
@@ -17,6 +16,7 @@ import {
 import { getTeacher } from "@/server/auth/authenticateTeacher";
 import { RefusalError } from "@/server/http/errors";
 import { REFUSAL_RESPONSES } from "@/server/http/openApi";
+import { generatePageKey } from "@/server/pages/pageKeys";
 import type { ServerPorts } from "@/server/ports";
 import { authorizeSession, studentParamsSchema } from "@/server/sessions/sessionAccess";
 import { UnknownOutcomeError } from "@/server/unavailableError";
@@ -93,8 +93,7 @@ export const uploadRoutes: FastifyPluginAsyncZod<{ ports: ServerPorts }> = async
         return receipt;
       }
 
-      // Each request has its own key, so cleaning up after one cannot delete another's bytes.
-      const storageKey = `${schoolId}/pages/${target.sessionId}/${randomUUID()}.jpg`;
+      const storageKey = generatePageKey(schoolId, target.sessionId);
       const upload = await receiveUpload(request, pageCount, (chunks) =>
         storage.put(storageKey, chunks),
       );

@@ -1,0 +1,40 @@
+import { randomBytes } from "node:crypto";
+
+import { AwsClient } from "aws4fetch";
+
+import { createS3Storage, type S3Settings } from "@/server/storage/s3Storage";
+
+/** An S3-compatible server on which tests may create buckets: `http://KEY:SECRET@HOST:PORT`. */
+export const TEST_S3_URL = process.env.TEST_S3_URL || null;
+
+export interface TemporaryBucket {
+  settings: S3Settings;
+  drop(): Promise<void>;
+}
+
+export async function createTemporaryBucket(serverUrl: string): Promise<TemporaryBucket> {
+  const { origin, username, password } = new URL(serverUrl);
+  const settings = {
+    url: `${origin}/sheaf-test-${randomBytes(8).toString("hex")}`,
+    region: "us-east-1",
+    accessKeyId: decodeURIComponent(username),
+    secretAccessKey: decodeURIComponent(password),
+  };
+  const client = new AwsClient({ ...settings, service: "s3" });
+
+  async function sendBucketRequest(method: string): Promise<void> {
+    const response = await client.fetch(settings.url, { method });
+    const body = await response.text();
+    if (!response.ok) throw new Error(`${method} ${settings.url}: ${response.status} ${body}`);
+  }
+
+  await sendBucketRequest("PUT");
+  return {
+    settings,
+    async drop() {
+      const storage = createS3Storage(settings);
+      for await (const { key } of storage.list()) await storage.delete(key);
+      await sendBucketRequest("DELETE");
+    },
+  };
+}
