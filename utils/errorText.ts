@@ -32,7 +32,8 @@ const UNEXPECTED_ERROR_TEXT: ErrorText = {
 export const SIGN_IN_ERROR_TEXTS: Record<SignInError, ErrorText> = {
   account_not_recognised: {
     title: "Account not recognised",
-    message: "Use your teacher account, or ask the school office for one.",
+    message:
+      "Use your teacher account, or ask the office to set it up or switch it back on. Any pages on this phone are safe.",
   },
   no_connection: { title: "No connection", message: "Check the wifi, then try again." },
   expired: {
