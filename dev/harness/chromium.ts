@@ -1,0 +1,28 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
+
+import { type Browser, chromium } from "playwright-core";
+
+const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+
+export function findChromium(): string {
+  const candidates = process.env.CHROMIUM_PATH
+    ? [process.env.CHROMIUM_PATH]
+    : (process.env.PATH ?? "")
+        .split(path.delimiter)
+        .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)));
+  const executablePath = candidates.find((candidate) => existsSync(candidate));
+  if (!executablePath) {
+    throw new Error(
+      "Chromium was not found. Put it on PATH, or set CHROMIUM_PATH to its executable.",
+    );
+  }
+  return executablePath;
+}
+
+export function launchChromium(extraArgs: string[] = []): Promise<Browser> {
+  return chromium.launch({
+    executablePath: findChromium(),
+    args: ["--disable-quic", "--disable-sync", ...extraArgs],
+  });
+}
