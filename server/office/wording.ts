@@ -1,8 +1,12 @@
 const LIST_FORMAT = new Intl.ListFormat("en-GB");
 
+export function pluralise(count: number, singular: string, plural = `${singular}s`): string {
+  return count === 1 ? singular : plural;
+}
+
 /** Returns "1 page" or "3 pages". */
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString("en-GB")} ${count === 1 ? singular : plural}`;
+export function formatCount(count: number, singular: string, plural?: string): string {
+  return `${count.toLocaleString("en-GB")} ${pluralise(count, singular, plural)}`;
 }
 
 /** Returns "A, B and C". */

@@ -9,6 +9,7 @@ import {
   type ScriptCapture,
 } from "@/server/office/scripts/script";
 import type { StoredScript } from "@/server/office/scripts/scriptStore";
+import { pluralise } from "@/server/office/wording";
 import type { SessionCapture } from "@/server/pages/sessionCaptures";
 import { SHEET_SIZES } from "@/server/print/sheetLayout";
 import { type MediaStorage, MissingObjectError } from "@/server/storage/mediaStorage";
@@ -82,7 +83,7 @@ export async function createScriptPdf(
   if (missingPageNos.length > 0) {
     addLabel(
       document.getPage(0),
-      `Incomplete script · Missing ${missingPageNos.length === 1 ? "page" : "pages"} ${formatPageRanges(missingPageNos)}`,
+      `Incomplete script · Missing ${pluralise(missingPageNos.length, "page")} ${formatPageRanges(missingPageNos)}`,
     );
   }
   return document.save({ useObjectStreams: false, objectsPerTick: Infinity });

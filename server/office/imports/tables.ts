@@ -1,4 +1,3 @@
-import { unzipSync, zipSync } from "fflate";
 import { parse as parseCsv } from "papaparse";
 import readExcelFile from "read-excel-file/node";
 
@@ -6,10 +5,10 @@ import { cleanText } from "@/server/office/fields";
 import { formatCount } from "@/server/office/wording";
 
 import { createImportError, ImportError, type ImportProblem } from "./importError";
+import { repackWorkbook } from "./workbookLimits";
 
 export const MAX_LIST_BYTES = 2 * 1024 * 1024;
 export const MAX_LIST_ROWS = 10_000;
-const MAX_WORKBOOK_XML_BYTES = 32 * 1024 * 1024;
 
 /** In order of preference when several fit equally well. */
 const DELIMITERS = ["\t", ";", ",", "|"];
@@ -74,27 +73,13 @@ function readTextTables(source: string): Table[] {
   });
 }
 
-/** Repacks the workbook's XML without compression, which bounds what the parser has to inflate. */
-function extractWorkbookXml(workbook: Buffer): Buffer {
-  let byteCount = 0;
-  const files = unzipSync(workbook, {
-    filter({ name, originalSize }) {
-      if (!/\.(xml|rels)$/.test(name)) return false;
-      byteCount += originalSize;
-      if (byteCount <= MAX_WORKBOOK_XML_BYTES) return true;
-      throw createImportError("This workbook is too large. Copy the list into a new workbook.");
-    },
-  });
-  return Buffer.from(zipSync(files, { level: 0 }));
-}
-
 function formatCellValue(value: unknown): string {
   return value instanceof Date ? value.toISOString().slice(0, 10) : String(value ?? "");
 }
 
 async function readWorkbookTables(workbook: Buffer): Promise<Table[]> {
   try {
-    const sheets = await readExcelFile(extractWorkbookXml(workbook));
+    const sheets = await readExcelFile(repackWorkbook(workbook));
     return sheets.map(({ sheet, data }) => ({
       sheetName: sheet,
       rows: createRows(data.map((values) => values.map(formatCellValue))),

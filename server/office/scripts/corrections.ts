@@ -117,20 +117,23 @@ export function movePage(
   });
 }
 
-/** If the target student also has pages, the two students' pages are exchanged. */
+/**
+ * If the target student also has pages, the two students' pages are exchanged. `firstPageId` is the
+ * page that the user saw first in the script, so that a repeated request does not swap them back.
+ */
 export function moveScript(
   office: Office,
   session: Session,
   sourceId: string,
-  targetId: string,
+  { studentId: targetId, firstPageId }: { studentId: string; firstPageId: string },
 ): Promise<Correction> {
   return applyCorrection(office, session, async (transaction, scripts) => {
     const [source, target] = [getScript(scripts, sourceId), getTargetScript(scripts, targetId)];
     if (source === target) throw new FormError({ studentId: "Choose another student." });
-    if (source.pages.length === 0) {
+    if (!source.pages.some(({ id }) => id === firstPageId)) {
       throw new RequestRefusedError(
         409,
-        "This student has no pages to move.",
+        "These pages have been moved or replaced since you opened them.",
         getScriptPath(session.id, sourceId),
       );
     }

@@ -124,6 +124,10 @@ function renderMoveCard(
 ): HtmlValue {
   const others = scripts.filter((other) => other !== script);
   if (script.pages.length === 0 || others.length === 0) return null;
+  const fields = [
+    html`<input type="hidden" name="firstPageId" value="${script.pages[0].id}" />`,
+    renderStudentSelect(form, "It belongs to", others),
+  ];
   return html`<section class="card stack">
     <div>
       <h2>Is this another student’s booklet?</h2>
@@ -131,7 +135,7 @@ function renderMoveCard(
         Move all its pages. If that student also has pages, the two booklets are swapped.
       </p>
     </div>
-    ${renderForm(office, { fields: renderStudentSelect(form, "It belongs to", others), submitLabel: "Move booklet", submitIcon: mdiSwapHorizontal, isSecondary: true })}
+    ${renderForm(office, { fields, submitLabel: "Move booklet", submitIcon: mdiSwapHorizontal, isSecondary: true })}
   </section>`;
 }
 

@@ -28,12 +28,17 @@ import { type CaptureView, renderViewerPage } from "./viewerPage";
 export const SCRIPT_ROUTE = getScriptPath(":sessionId", ":studentId");
 const CAPTURE_ROUTE = getCapturePath({ sessionId: ":sessionId", id: ":captureId" });
 
-const scriptTargetSchema = z.object({ studentId: z.guid("Choose a student.").toLowerCase() });
+const studentIdSchema = z.guid("Choose a student.").toLowerCase();
+const scriptTargetSchema = z.object({
+  studentId: studentIdSchema,
+  firstPageId: z.string().catch(""),
+});
 const imageQuerySchema = z.object({ size: imageSizeSchema.catch("full") });
 
 function createPageTargetSchema(pageCount: number) {
   const message = `Enter a page number from 1 to ${pageCount}.`;
-  return scriptTargetSchema.extend({
+  return z.object({
+    studentId: studentIdSchema,
     pageNo: z.coerce.number(message).int(message).min(1, message).max(pageCount, message),
     isExtra: checkboxSchema,
   });
@@ -76,8 +81,8 @@ export async function scriptRoutes(app: FastifyInstance): Promise<void> {
     load: loadScriptView,
     render: renderScriptPage,
     async submit(office, { session, script }, values) {
-      const { studentId } = parseForm(scriptTargetSchema, values);
-      return toRedirect(await moveScript(office, session, script.student.id, studentId));
+      const target = parseForm(scriptTargetSchema, values);
+      return toRedirect(await moveScript(office, session, script.student.id, target));
     },
   });
   registerCorrection(`${SCRIPT_ROUTE}/absent`, "studentId", (...args) => setAbsence(...args, true));

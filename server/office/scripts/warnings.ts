@@ -2,6 +2,7 @@ import type { PageFlag } from "@/rules/flags";
 import { formatPageRanges } from "@/rules/pageRanges";
 import { needsCheck } from "@/rules/status";
 import { getCapturePath, getScriptPath } from "@/server/office/paths";
+import { pluralise } from "@/server/office/wording";
 
 import { describeFlags, describePosition, listProblemFlags, type Script } from "./script";
 
@@ -32,7 +33,7 @@ function getStatusWarning({
   progress,
 }: Script): Pick<ScriptWarning, "kind" | "problem" | "advice"> | null {
   const { status, missingPageNos } = progress;
-  const problem = `${missingPageNos.length === 1 ? "Page" : "Pages"} ${formatPageRanges(missingPageNos)} missing`;
+  const problem = `${pluralise(missingPageNos.length, "Page")} ${formatPageRanges(missingPageNos)} missing`;
 
   if (student.archivedAt) {
     if (pages.length === 0) return null;

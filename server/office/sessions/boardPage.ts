@@ -25,7 +25,7 @@ import {
   renderStatistics,
   type Tone,
 } from "@/server/office/ui/widgets";
-import { formatList } from "@/server/office/wording";
+import { formatList, pluralise } from "@/server/office/wording";
 import { type Html, html, type HtmlValue } from "@/server/web/html";
 
 import { renderBoardLegend, renderBoardTable } from "./boardTable";
@@ -93,7 +93,11 @@ export function renderLiveRegion({ session, scripts, view }: Board): {
             ${renderProgressRing(doneCount, studentCount, "large")}
             ${renderStatistics([
               { value: `${doneCount} of ${studentCount}`, label: "students done" },
-              { value: receivedCount, label: "pages received", tone: "complete" },
+              {
+                value: receivedCount,
+                label: `${pluralise(receivedCount, "page")} received`,
+                tone: "complete",
+              },
               { value: missingCount, label: "missing", tone: missingCount > 0 && "failed" },
               { value: toCheckCount, label: "to check", tone: toCheckCount > 0 && "flagged" },
               { value: absentCount, label: "absent", tone: absentCount > 0 && "absent" },

@@ -14,6 +14,7 @@ import {
   renderSegments,
   renderStatistics,
 } from "@/server/office/ui/widgets";
+import { pluralise } from "@/server/office/wording";
 import { type Html, html, type HtmlValue } from "@/server/web/html";
 
 import { renderSessionCard, type SessionSummary } from "./sessionCard";
@@ -55,7 +56,11 @@ function renderOverallProgress(summaries: readonly SessionSummary[]): Html {
         value: `${sumTotals("doneCount")} of ${sumTotals("studentCount")}`,
         label: "students done",
       },
-      { value: sumTotals("receivedCount"), label: "pages received", tone: "complete" },
+      {
+        value: sumTotals("receivedCount"),
+        label: `${pluralise(sumTotals("receivedCount"), "page")} received`,
+        tone: "complete",
+      },
       {
         value: sumTotals("toCheckCount"),
         label: "to check",
