@@ -52,7 +52,7 @@ export async function openAccount(
 
   function scheduleChecks(): void {
     context.startTimer(() => {
-      if (device.status.getState().isForeground) runChecks();
+      if (device.status.getState().isForeground !== false) runChecks();
       scheduleChecks();
     }, CHECK_INTERVAL_MS);
   }

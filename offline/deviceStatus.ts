@@ -5,13 +5,14 @@ import type { OfflinePorts, Unsubscribe } from "./ports";
 export interface DeviceStatus {
   /** Null until the system has reported it. */
   isOnline: boolean | null;
-  isForeground: boolean;
+  /** Null until the first change, because a launch may be in the foreground or the background. */
+  isForeground: boolean | null;
 }
 
 export type DeviceStatusStore = StoreApi<DeviceStatus>;
 
 export function createDeviceStatusStore(): DeviceStatusStore {
-  return createStore<DeviceStatus>(() => ({ isOnline: null, isForeground: true }));
+  return createStore<DeviceStatus>(() => ({ isOnline: null, isForeground: null }));
 }
 
 export function trackDeviceStatus(ports: OfflinePorts, status: DeviceStatusStore): Unsubscribe[] {

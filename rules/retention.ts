@@ -6,6 +6,8 @@ export const LOW_STORAGE_BYTES = 250 * MEBIBYTE;
 /** New shots are refused below this, so that rendering and the queue can still write. */
 export const RESERVED_STORAGE_BYTES = 20 * MEBIBYTE;
 export const MAX_PHOTO_BUDGET_BYTES = 200 * MEBIBYTE;
+/** Bounds the eviction query, which runs after every page, however small the photos are. */
+const MAX_PHOTO_COUNT = 200;
 
 /**
  * Whether an upload that finished at `doneAt` is past the retention period. An unsent page
@@ -38,8 +40,8 @@ export function selectPhotosToEvict<Photo extends RetainedPhoto>(
     ...photosNewestFirst.filter((photo) => photo.isUncropped),
     ...photosNewestFirst.filter((photo) => !photo.isUncropped),
   ];
-  return photosByPriority.filter((photo) => {
+  return photosByPriority.filter((photo, index) => {
     remainingBytes -= photo.byteCount;
-    return remainingBytes < 0;
+    return remainingBytes < 0 || index >= MAX_PHOTO_COUNT;
   });
 }

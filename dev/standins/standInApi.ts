@@ -68,7 +68,7 @@ export function createStandInApi(options: StandInApiOptions): StandInApi {
     const sha256 = await crypto.computeSha256(bytes);
 
     const session = authorizeSession(context, request);
-    if (bytes[0] !== 0xff || bytes[1] !== 0xd8) throw createRefusal("not_jpeg");
+    if (!isCompleteJpeg(bytes)) throw createRefusal("not_jpeg");
     if (sha256 !== fields.sha256) throw createRefusal("hash_mismatch");
     if (pageNo < 1 || pageNo > session.definition.exam.pageCount) {
       throw createRefusal("page_out_of_range");
@@ -177,6 +177,13 @@ export function createRefusal(code: RefusalCode): ApiError {
 
 function findTeacher(userId: string) {
   return Object.values(DEMO_USERS).find((user) => user.id === userId && user.isTeacher);
+}
+
+/** Looks for the start and end markers. */
+function isCompleteJpeg(bytes: Uint8Array): boolean {
+  const hasMarker = (index: number, code: number) =>
+    bytes[index] === 0xff && bytes[index + 1] === code;
+  return hasMarker(0, 0xd8) && bytes.findLastIndex((_, index) => hasMarker(index, 0xd9)) > 0;
 }
 
 function assertWritable({ office }: StandInSession, studentId: string | null): void {

@@ -45,8 +45,11 @@ export function planDiscard(model: AccountModel, { page }: LocalPage): Changes {
     .filter((job) => job.captureId === page.id && !job.hasStarted)
     .map((job) => job.id);
   const capture = model.captures.get(page.id);
-  // A capture's photo may be shared with its corrections, so it is left to the orphan sweep.
-  const paths = [model.shots.get(page.id)?.photo.path, capture?.localUri, capture?.thumbnailUri];
+  const photoPath = (capture ?? model.shots.get(page.id))?.photo?.path;
+  const isPhotoShared = [...model.captures.values()].some(
+    (other) => other.id !== page.id && other.photo?.path === photoPath,
+  );
+  const paths = [isPhotoShared ? null : photoPath, capture?.localUri, capture?.thumbnailUri];
   return {
     deletedShotIds: [page.id],
     deletedCaptureIds: [page.id],

@@ -11,6 +11,8 @@ import { DAMAGED_IMAGE_MESSAGE } from "./damagedPages";
 /** Rendering blocks the JavaScript thread, so the verdict is given time to be drawn first. */
 const RENDER_DELAY_MS = 50;
 const RETRY_DELAY_MS = 30_000;
+/** A photo counts as damaged once reading or rendering it has failed this many times. */
+const MAX_FAILURE_COUNT = 3;
 /** A decoded 12 MP photo holds 48 MB. Shots beyond this count are decoded again from disk. */
 const MAX_OPEN_PHOTOS = 1;
 
@@ -19,7 +21,8 @@ export class PageRenderer {
   private readonly mutex = new Mutex();
   private readonly renders = new Map<string, Promise<void>>();
   private readonly openPhotos = new Map<string, Photo>();
-  private cancelRetry: (() => void) | null = null;
+  private readonly failureCounts = new Map<string, number>();
+  private readonly retryTimers = new Map<string, () => void>();
 
   constructor(private readonly context: AccountContext) {}
 
@@ -124,17 +127,22 @@ export class PageRenderer {
     const { context } = this;
     if (!this.findAcceptedShot(shotId)) return;
 
-    context.model.setRenderError(shotId, describeRenderFailure(error));
+    let message = "The page could not be prepared. Retry, or retake it";
+    if (!(error instanceof OperationError)) {
+      const failureCount = (this.failureCounts.get(shotId) ?? 0) + 1;
+      this.failureCounts.set(shotId, failureCount);
+      const isDamaged = error instanceof UnreadablePhotoError || failureCount >= MAX_FAILURE_COUNT;
+      if (isDamaged) message = DAMAGED_IMAGE_MESSAGE;
+    } else if (error.reason === "storage_full") {
+      message = "This phone is full. The photo is safe: free some space to send it";
+    }
+    context.model.setRenderError(shotId, message);
     context.model.publishState();
-    this.cancelRetry?.();
-    this.cancelRetry = context.startTimer(() => void this.renderAllShots(), RETRY_DELAY_MS);
-  }
-}
 
-/** Returns the text that the teacher sees on the page. */
-function describeRenderFailure(error: unknown): string {
-  if (error instanceof UnreadablePhotoError) return DAMAGED_IMAGE_MESSAGE;
-  return error instanceof OperationError && error.reason === "storage_full"
-    ? "This phone is full. The photo is safe: free some space to send it"
-    : "The page could not be prepared. Retry, or retake it";
+    if (message !== DAMAGED_IMAGE_MESSAGE) {
+      this.retryTimers.get(shotId)?.();
+      const cancelTimer = context.startTimer(() => this.scheduleRender(shotId), RETRY_DELAY_MS);
+      this.retryTimers.set(shotId, cancelTimer);
+    }
+  }
 }

@@ -3,7 +3,13 @@ import type { AccountContext } from "@/offline/accountContext";
 import type { AccountModel } from "@/offline/model/accountModel";
 import type { JobRow } from "@/offline/storage/rows";
 import { isUploadExpired } from "@/rules/retention";
-import { isRefusalResolved, MAX_AUTOMATIC_ATTEMPTS } from "@/rules/retry";
+import { isRefusalResolved } from "@/rules/retry";
+
+/**
+ * A refusal whose cause no sync has shown may have been undone between two syncs. It is resent at
+ * most this often, so that a server that keeps refusing cannot cause a loop.
+ */
+const UNEXPLAINED_RESEND_INTERVAL_MS = 30 * 60_000;
 
 export interface SessionUpdate {
   /** Null if the request covered every session. */
@@ -15,33 +21,61 @@ export interface SessionUpdate {
 interface JobSnapshot {
   failedJobs: JobRow[];
   doneJobIds: string[];
+  sessions: RemoteSession[];
 }
 
-export function takeJobSnapshot(model: AccountModel): JobSnapshot {
-  return { failedJobs: model.listFailedJobs(), doneJobIds: [...model.unsyncedJobIds] };
-}
+/** Compares ended jobs with each sync's response, to find those that must be sent again. */
+export class JobReconciler {
+  private readonly unexplainedResendTimes = new Map<string, number>();
 
-/** Compares ended jobs with the sessions that were just synced, and returns those to send again. */
-export function reconcileJobs(
-  model: AccountModel,
-  snapshot: JobSnapshot,
-  { onlySessionId, changedSessionIds }: SessionUpdate,
-): JobRow[] {
-  const isSynced = (sessionId: string) => onlySessionId === null || onlySessionId === sessionId;
-  const sessionIdsToVerify = new Set(changedSessionIds);
-  for (const job of snapshot.doneJobIds.flatMap((id) => model.jobs.get(id) ?? [])) {
-    if (!isSynced(job.sessionId)) continue;
-    model.unsyncedJobIds.delete(job.id);
-    sessionIdsToVerify.add(job.sessionId);
+  constructor(private readonly context: AccountContext) {}
+
+  takeSnapshot(): JobSnapshot {
+    const { model } = this.context;
+    return {
+      failedJobs: model.listFailedJobs(),
+      doneJobIds: [...model.unsyncedJobIds],
+      sessions: model.listAssignedSessions(),
+    };
   }
 
-  return model
-    .listAssignedSessions()
-    .filter((session) => isSynced(session.id))
-    .flatMap((session) => [
-      ...listResolvedRefusals(model, snapshot, session),
-      ...(sessionIdsToVerify.has(session.id) ? listJobsLostByServer(model, session) : []),
-    ]);
+  selectJobsToResend(snapshot: JobSnapshot, update: SessionUpdate): JobRow[] {
+    const { model } = this.context;
+    const isSynced = (id: string) => update.onlySessionId === null || update.onlySessionId === id;
+    const sessionIdsToVerify = new Set(update.changedSessionIds);
+    for (const job of snapshot.doneJobIds.flatMap((id) => model.jobs.get(id) ?? [])) {
+      if (!isSynced(job.sessionId)) continue;
+      model.unsyncedJobIds.delete(job.id);
+      sessionIdsToVerify.add(job.sessionId);
+    }
+
+    return model
+      .listAssignedSessions()
+      .filter((session) => isSynced(session.id))
+      .flatMap((session) => [
+        ...this.selectResolvedRefusals(snapshot, session),
+        ...(sessionIdsToVerify.has(session.id) ? listJobsLostByServer(model, session) : []),
+      ]);
+  }
+
+  private selectResolvedRefusals(snapshot: JobSnapshot, session: RemoteSession): JobRow[] {
+    const { model, ports } = this.context;
+    const now = ports.clock.getWallTime();
+    const jobs: JobRow[] = [];
+    for (const job of snapshot.failedJobs) {
+      const isStillFailed = job.sessionId === session.id && job === model.jobs.get(job.id);
+      if (!isStillFailed || !isRefusalResolved(job, session)) continue;
+
+      const previousSession = snapshot.sessions.find(({ id }) => id === session.id);
+      if (previousSession && isRefusalResolved(job, previousSession)) {
+        const lastResendTime = this.unexplainedResendTimes.get(job.id) ?? -Infinity;
+        if (Math.abs(now - lastResendTime) < UNEXPLAINED_RESEND_INTERVAL_MS) continue;
+        this.unexplainedResendTimes.set(job.id, now);
+      }
+      jobs.push(job);
+    }
+    return jobs;
+  }
 }
 
 /** Deletes the rows of expired uploads. The cached sessions hold all that the grid needs of them. */
@@ -54,17 +88,6 @@ export function deleteExpiredRows(context: AccountContext): Promise<void> {
       .map((job) => job.id);
     if (ids.length > 0) await context.commitChanges({ deletedCaptureIds: ids, deletedJobIds: ids });
   });
-}
-
-/** The attempt limit ends the loop if the server keeps refusing what its session list allows. */
-function listResolvedRefusals(model: AccountModel, snapshot: JobSnapshot, session: RemoteSession) {
-  return snapshot.failedJobs.filter(
-    (job) =>
-      job.sessionId === session.id &&
-      job === model.jobs.get(job.id) &&
-      job.attempts < MAX_AUTOMATIC_ATTEMPTS &&
-      isRefusalResolved(job, session),
-  );
 }
 
 /** Lists done jobs whose effect `session` lacks, as after the server is restored from a backup. */

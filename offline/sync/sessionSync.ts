@@ -5,12 +5,7 @@ import { ignoreError, Mutex } from "@/offline/async";
 import type { Unsubscribe } from "@/offline/ports";
 import type { UploadQueue } from "@/offline/queue/uploadQueue";
 
-import {
-  deleteExpiredRows,
-  reconcileJobs,
-  type SessionUpdate,
-  takeJobSnapshot,
-} from "./reconciliation";
+import { deleteExpiredRows, JobReconciler, type SessionUpdate } from "./reconciliation";
 
 const POLL_INTERVAL_MS = 3_000;
 
@@ -22,6 +17,7 @@ interface Watch {
 /** Fetches sessions one request at a time, so that an older response never replaces a newer one. */
 export class SessionSync {
   private readonly mutex = new Mutex();
+  private readonly reconciler: JobReconciler;
   private readonly watches = new Map<string, Watch>();
   private queuedListSync: Promise<void> | null = null;
   private hasDeletedExpiredRows = false;
@@ -29,7 +25,9 @@ export class SessionSync {
   constructor(
     private readonly context: AccountContext,
     private readonly queue: UploadQueue,
-  ) {}
+  ) {
+    this.reconciler = new JobReconciler(context);
+  }
 
   /** A refresh that the teacher asked for. Only this one sets `isRefreshing`. */
   async refreshSessions(): Promise<void> {
@@ -61,7 +59,7 @@ export class SessionSync {
 
   private async pollSession(sessionId: string, watch: Watch): Promise<void> {
     const { isOnline, isForeground } = this.context.device.status.getState();
-    if (isOnline && isForeground) await this.runSync(() => this.fetchSession(sessionId));
+    if (isOnline && isForeground !== false) await this.runSync(() => this.fetchSession(sessionId));
     if (watch.watcherCount === 0) return;
     watch.cancelTimer = this.context.startTimer(
       () => void this.pollSession(sessionId, watch),
@@ -72,7 +70,7 @@ export class SessionSync {
   private runSync(fetchUpdate: () => Promise<SessionUpdate>): Promise<void> {
     const { model, ports } = this.context;
     return this.mutex.runExclusive(async () => {
-      const snapshot = takeJobSnapshot(model);
+      const snapshot = this.reconciler.takeSnapshot();
       let update: SessionUpdate;
       try {
         update = await fetchUpdate();
@@ -83,7 +81,7 @@ export class SessionSync {
       }
       model.publishState({ syncError: null, lastSyncedAt: ports.clock.getWallTime() });
 
-      const jobsToResend = reconcileJobs(model, snapshot, update);
+      const jobsToResend = this.reconciler.selectJobsToResend(snapshot, update);
       if (jobsToResend.length > 0) {
         await this.queue.requeueJobs(jobsToResend);
       } else if (update.onlySessionId === null && !this.hasDeletedExpiredRows) {

@@ -1,0 +1,58 @@
+import * as fc from "fast-check";
+import { expect, test } from "vitest";
+
+import { getRemainingDelayMs, getRetryDelayMs } from "@/rules/retry";
+
+const retriedAttemptCounts = fc.integer({ min: 1, max: 7 });
+const times = fc.integer({ min: 0, max: Date.UTC(2100, 0) });
+
+test("the first wait is 30 seconds", () => {
+  expect(getRetryDelayMs(1)).toBe(30_000);
+});
+
+test("each wait is twice the previous one, up to 30 minutes", () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 2, max: 7 }), (attemptCount) => {
+      expect(getRetryDelayMs(attemptCount)).toBe(
+        Math.min(2 * getRetryDelayMs(attemptCount - 1)!, 1_800_000),
+      );
+    }),
+  );
+});
+
+test("no retry follows the eighth attempt", () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 8 }), (attemptCount) => {
+      expect(getRetryDelayMs(attemptCount)).toBeNull();
+    }),
+  );
+});
+
+test("no clock setting makes a job wait longer than its backoff", () => {
+  fc.assert(
+    fc.property(retriedAttemptCounts, times, times, (attemptCount, nextTryAt, now) => {
+      expect(getRemainingDelayMs(attemptCount, nextTryAt, now)).toBeLessThanOrEqual(
+        getRetryDelayMs(attemptCount)!,
+      );
+    }),
+  );
+});
+
+test("with a correct clock, a job waits for the rest of its backoff", () => {
+  fc.assert(
+    fc.property(
+      retriedAttemptCounts,
+      times,
+      fc.nat(2_000_000),
+      (attemptCount, failedAt, elapsedMs) => {
+        const delayMs = getRetryDelayMs(attemptCount)!;
+        const remainingMs = getRemainingDelayMs(
+          attemptCount,
+          failedAt + delayMs,
+          failedAt + elapsedMs,
+        );
+        expect(remainingMs).toBe(Math.max(0, delayMs - elapsedMs));
+      },
+    ),
+  );
+});
