@@ -23,6 +23,18 @@ export async function pressControl(page: Page, name: string): Promise<void> {
   await Promise.all([page.waitForEvent("load"), control.click()]);
 }
 
+/** From the office's sign-in page to Sessions. */
+export async function signInToOffice(
+  page: Page,
+  mailbox: TestServer["mailbox"],
+  email: string,
+): Promise<void> {
+  await page.getByLabel("School e-mail address").fill(email);
+  await pressControl(page, "Send code");
+  await page.getByLabel("6-digit code").fill(await mailbox.waitForCode(email));
+  await pressControl(page, "Sign in");
+}
+
 async function walkOffice(server: TestServer, page: Page, onState: OnTourState): Promise<void> {
   async function visitPage(stateName: string, path: string): Promise<void> {
     await page.goto(server.url + path);
@@ -40,10 +52,8 @@ async function walkOffice(server: TestServer, page: Page, onState: OnTourState):
     adminEmail: ADMIN_EMAIL,
   });
   await visitPage("sign-in", paths.HOME_PATH);
-  await page.getByLabel("School e-mail address").fill(ADMIN_EMAIL);
-  await pressControl(page, "Send code");
-  await page.getByLabel("6-digit code").fill(await server.mailbox.waitForCode(ADMIN_EMAIL));
-  await submitForm("empty-school", "Sign in");
+  await signInToOffice(page, server.mailbox, ADMIN_EMAIL);
+  await onState(page, "empty-school");
   await visitPage("no-classes", paths.CLASSES_PATH);
 
   const { teacher, session, finishedSession, duplicate } = await seedTourSchool(server, schoolId);
@@ -82,13 +92,11 @@ async function walkOffice(server: TestServer, page: Page, onState: OnTourState):
 
   await visitPage("new-exam", `${paths.EXAMS_PATH}/new`);
   await page.getByLabel("Title").fill("Mathematics, paper 2");
-  await page
-    .getByLabel("PDF file")
-    .setInputFiles({
-      name: "Maths paper 2.pdf",
-      mimeType: "application/pdf",
-      buffer: await createSamplePaper(3),
-    });
+  await page.getByLabel("PDF file").setInputFiles({
+    name: "Maths paper 2.pdf",
+    mimeType: "application/pdf",
+    buffer: await createSamplePaper(3),
+  });
   await submitForm("exam", "Add exam");
   await submitForm("print-master", "Print master");
   await visitPage("exams", paths.EXAMS_PATH);

@@ -6,7 +6,7 @@ import { type Box, createRotation, getBoxSize, type Size, transformBox } from ".
 import { findInkBounds } from "./inkBounds";
 import { type ImportedPage, importPages } from "./pageImport";
 import { drawForm } from "./pdfForms";
-import { renderPdfPages } from "./pdfRendering";
+import { renderPdfPages, RenderTimeoutError } from "./pdfRendering";
 import { getContentBox, SHEET_SIZES } from "./sheetLayout";
 
 export const MAX_PAPER_BYTES = 30 * 1024 * 1024;
@@ -103,11 +103,12 @@ async function layOutPaper(source: PDFDocument): Promise<PreparedPaper> {
 
   const sheet = chooseSheetSize(document.getPage(0));
   const shrunkPageNos: number[] = [];
-  let pageNo = 0;
-  for await (const rendered of renderPdfPages(await document.save(), INK_DETECTION_PIXELS)) {
-    const page = document.getPage(pageNo++);
-    const ink = findInkBounds(rendered, page.getSize());
-    if (ink !== null && fitContent(page, ink, sheet) < 1) shrunkPageNos.push(pageNo);
+  const renderedPages = await renderPdfPages(await document.save(), {
+    longSidePixels: INK_DETECTION_PIXELS,
+  });
+  for (const [index, page] of document.getPages().entries()) {
+    const ink = findInkBounds(renderedPages[index], page.getSize());
+    if (ink !== null && fitContent(page, ink, sheet) < 1) shrunkPageNos.push(index + 1);
     page.setSize(sheet.width, sheet.height);
   }
   return { pdf: await document.save(), pageCount: document.getPageCount(), shrunkPageNos };
@@ -119,6 +120,11 @@ export async function preparePaper(bytes: Buffer): Promise<PreparedPaper> {
     return await layOutPaper(await loadSource(bytes));
   } catch (error) {
     if (error instanceof PaperRefusedError) throw error;
+    if (error instanceof RenderTimeoutError) {
+      throw new PaperRefusedError(
+        "This PDF is too complex to prepare. Export it again with smaller or simpler pictures.",
+      );
+    }
     throw new PaperRefusedError(
       "This PDF is damaged and cannot be opened. Export it again from the original document.",
       { cause: error },

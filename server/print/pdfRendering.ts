@@ -1,4 +1,10 @@
-import { setImmediate } from "node:timers/promises";
+import { once } from "node:events";
+import path from "node:path";
+import { Worker } from "node:worker_threads";
+
+// The bundle in server/dist/ is at the same depth as this file.
+const WORKER_PATH = path.join(__dirname, "../print/pdfRenderWorker.mjs");
+const DEFAULT_TIMEOUT_MS = 60_000;
 
 /** 8-bit luminance in row-major order. */
 export interface RenderedPage {
@@ -7,25 +13,37 @@ export interface RenderedPage {
   height: number;
 }
 
-/** Renders each page as a viewer shows it, about `longSidePixels` on its long side. */
-export async function* renderPdfPages(
+export interface RenderOptions {
+  longSidePixels: number;
+  maxPageCount?: number;
+  timeoutMs?: number;
+}
+
+export class RenderTimeoutError extends Error {
+  override readonly name = "RenderTimeoutError";
+}
+
+/**
+ * Renders pages as a viewer shows them. A worker thread does the work, so that a complex PDF does
+ * not stall uploads, can be stopped, and gives its memory back.
+ */
+export async function renderPdfPages(
   pdf: Uint8Array,
-  longSidePixels: number,
-): AsyncGenerator<RenderedPage> {
-  // WebAssembly memory never shrinks, so each document gets an instance that can be collected.
-  const { PDFiumLibrary } = await import("@hyzyla/pdfium");
-  const library = await PDFiumLibrary.init();
+  { longSidePixels, maxPageCount = Infinity, timeoutMs = DEFAULT_TIMEOUT_MS }: RenderOptions,
+): Promise<RenderedPage[]> {
+  const worker = new Worker(WORKER_PATH, {
+    workerData: { pdf, longSidePixels, maxPageCount },
+    execArgv: [],
+  });
+  const signal = AbortSignal.timeout(timeoutMs);
   try {
-    const document = await library.loadDocument(pdf);
-    for (const page of document.pages()) {
-      const { originalWidth, originalHeight } = page.getOriginalSize();
-      const scale = longSidePixels / Math.max(originalWidth, originalHeight);
-      const { data, width, height } = await page.render({ scale, colorSpace: "Gray" });
-      yield { data, width, height };
-      // Rendering is synchronous: let other requests run between pages.
-      await setImmediate();
-    }
+    const [pages] = await once(worker, "message", { signal });
+    return pages;
+  } catch (error) {
+    throw signal.aborted
+      ? new RenderTimeoutError(`Rendering exceeded timeoutMs=${timeoutMs}`)
+      : error;
   } finally {
-    library.destroy();
+    await worker.terminate();
   }
 }

@@ -95,7 +95,9 @@ describe("moving a page", () => {
     });
 
     expect(await listPageNos(school)).toEqual([[2, 2], [], []]);
-    expect((await school.getPage(location)).getText()).toContain("Page 2: captured twice");
+    expect((await school.getPage(location)).getText()).toContain(
+      "Page 2, version 2 of 2: captured twice",
+    );
   });
 
   test("as an extra sheet stops it counting toward Complete", async ({ school }) => {

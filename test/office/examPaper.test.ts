@@ -6,7 +6,7 @@ import { createBookletPdf } from "@/server/print/bookletPdf";
 import { preparePaper } from "@/server/print/examPaper";
 import { getBoxSize } from "@/server/print/geometry";
 import { findInkBounds } from "@/server/print/inkBounds";
-import type { RenderedPage } from "@/server/print/pdfRendering";
+import { type RenderedPage, renderPdfPages, RenderTimeoutError } from "@/server/print/pdfRendering";
 import { SHEET_SIZES } from "@/server/print/sheetLayout";
 
 import { listMarkers, renderPages } from "./pdfInspection";
@@ -126,6 +126,15 @@ test.for<[string, (page: PDFPage) => void]>([
   const [stamped] = await renderPages(await stampPdf(await createPdf(drawAnswers)), 300);
   const [blank] = await renderPages(await stampPdf(await createPdf(() => {})), 300);
   expect(Buffer.compare(stamped.data, blank.data)).toBe(0);
+});
+
+test("rendering is stopped at its timeout", async () => {
+  const source = await createPdf((page) =>
+    setContent(page, "0 0 m 595 842 l 595 0 l f ".repeat(100_000)),
+  );
+  await expect(renderPdfPages(source, { longSidePixels: 4000, timeoutMs: 500 })).rejects.toThrow(
+    RenderTimeoutError,
+  );
 });
 
 test("content that leaves its graphics state unbalanced does not displace the markers", async () => {

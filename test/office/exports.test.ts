@@ -48,8 +48,8 @@ describe("a student's PDF", () => {
     for (const pageNo of [1, 2, 2, 3]) await school.uploadPage(1, pageNo);
     expect(await listPageTexts(await downloadScript(school))).toEqual([
       "",
-      "Page 2 · Version 1 of 2 · Captured twice",
-      "Page 2 · Version 2 of 2 · Captured twice",
+      "Page 2, version 1 of 2 · Captured twice",
+      "Page 2, version 2 of 2 · Captured twice",
       "",
     ]);
   });

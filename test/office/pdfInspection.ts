@@ -5,10 +5,8 @@ import sharp from "sharp";
 
 import { type RenderedPage, renderPdfPages } from "@/server/print/pdfRendering";
 
-export async function renderPages(pdf: Uint8Array, longSidePixels = 1400): Promise<RenderedPage[]> {
-  const pages = [];
-  for await (const page of renderPdfPages(pdf, longSidePixels)) pages.push(page);
-  return pages;
+export function renderPages(pdf: Uint8Array, longSidePixels = 1400): Promise<RenderedPage[]> {
+  return renderPdfPages(pdf, { longSidePixels });
 }
 
 export function toSharp({ data, width, height }: RenderedPage) {

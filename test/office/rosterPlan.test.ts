@@ -103,6 +103,11 @@ test.for([
   ]);
 });
 
+test("a Japanese name matches with or without its space", async () => {
+  const { entries } = await planImport("氏名\n山田\u3000太郎", [createStudent(1, "山田太郎")]);
+  expect(entries[0].existing?.id).toBe("student-1");
+});
+
 test("an ID column that holds shifted row numbers is refused", async () => {
   const students = [
     createStudent(1, "Ann Ray", { externalId: "1" }),

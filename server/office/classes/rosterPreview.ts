@@ -24,8 +24,10 @@ function renderCells(
 ): HtmlValue[] {
   return [
     renderChangedValue(rosterNo, existing?.rosterNo),
-    renderChangedValue(displayName, existing?.displayName),
-    html`<span class="mono">${externalId}</span>`,
+    [
+      renderChangedValue(displayName, existing?.displayName),
+      externalId && html`<span class="hint">Student ID ${externalId}</span>`,
+    ],
     outcome,
   ];
 }
@@ -83,7 +85,7 @@ export function renderRosterPlan({ entries, unlisted }: RosterPlan, form: FormSt
     ],
     table: renderTable(
       "Students in the list",
-      ["No.", "Name", "Student ID", "What happens"],
+      ["No.", "Student", "What happens"],
       [
         ...entries.map((entry) => renderCells(entry, renderOutcome(entry))),
         ...unlisted.map((entry) => renderCells(entry, renderChip("absent", "Not in this list"))),

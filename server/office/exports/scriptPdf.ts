@@ -5,6 +5,7 @@ import { isExtraSheet, needsCheck } from "@/rules/status";
 import {
   describeFlags,
   describePosition,
+  describeVersion,
   isSameSlot,
   type ScriptCapture,
 } from "@/server/office/scripts/script";
@@ -19,14 +20,10 @@ const LABEL_FONT_SIZE = 11;
 const LABEL_PADDING = 14;
 
 function getPageLabel(page: ScriptCapture, pages: readonly ScriptCapture[]): string | null {
-  const versions = pages.filter((other) => isSameSlot(page, other));
-  const notes = [
-    versions.length > 1 && `Version ${versions.indexOf(page) + 1} of ${versions.length}`,
-    needsCheck(page, pages) && describeFlags(page, pages),
-  ].filter(Boolean);
-  return notes.length > 0 || isExtraSheet(page)
-    ? [describePosition(page), ...notes].join(" · ")
-    : null;
+  const position = describeVersion(page, pages);
+  if (needsCheck(page, pages)) return `${position} · ${describeFlags(page, pages)}`;
+  const isDuplicate = pages.some((other) => other !== page && isSameSlot(page, other));
+  return isDuplicate || isExtraSheet(page) ? position : null;
 }
 
 /** Extends the page upwards, so that a label never covers the student's writing. */

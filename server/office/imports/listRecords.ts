@@ -10,6 +10,8 @@ import { type ListSource, readTables, type Table, type TableRow } from "./tables
 
 const SUMMARY_PATTERN = /^((grand |sub)?totals?( students| pupils| staff)?|count)[\s:=\d]*$/i;
 const FORMULA_ERROR_PATTERN = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NULL!|NUM!|#+)$/;
+/** Chinese, Japanese and Korean names start with the family name, and have no space. */
+const FAMILY_NAME_FIRST_PATTERN = /^[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{scx=Hangul}]+$/u;
 const MAX_QUOTED_LENGTH = 40;
 
 export interface ListFormat {
@@ -72,7 +74,10 @@ function composeName(values: Partial<Record<ListField, string>>): string {
     name !== givenPart && ` ${getNameKey(name)} `.includes(` ${getNameKey(givenPart)} `);
   if (!hasBothParts && isWholeName) return name;
   if (firstName === undefined && lastName === undefined) return name;
-  return [firstName ?? name, middleName, lastName ?? name].filter(Boolean).join(" ");
+  const parts = [firstName ?? name, middleName, lastName ?? name].filter(Boolean);
+  return FAMILY_NAME_FIRST_PATTERN.test(parts.join(""))
+    ? parts.reverse().join("")
+    : parts.join(" ");
 }
 
 /** A repeated header, a total, or a numbered line that was left blank. */

@@ -1,7 +1,15 @@
+/** A space inside a Chinese, Japanese or Korean name is optional. */
+const CJK_SPACE_PATTERN = /(?<=[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{scx=Hangul}]) /gu;
+
 function listWords(text: string): string[] {
   // Upper-casing first makes "ß" equal "SS", and the Turkish "ı" equal "I".
   const folded = text.normalize("NFKC").toUpperCase().replaceAll("İ", "I").toLowerCase();
-  return folded.replace(/['’ʼ`]/g, "").match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+  return (
+    folded
+      .replace(CJK_SPACE_PATTERN, "")
+      .replace(/['’ʼ`]/g, "")
+      .match(/[\p{L}\p{M}\p{N}]+/gu) ?? []
+  );
 }
 
 /** Equal for names that differ only in letter case, punctuation or the amount of spacing. */

@@ -1,4 +1,4 @@
-import { groupBy } from "@/server/office/collections";
+import { groupBy } from "@/server/collections";
 
 import { assertNoProblems, type ImportProblem } from "./importError";
 import { getExternalIdKey, getLooseNameKey, getNameKey } from "./matchKeys";

@@ -119,10 +119,11 @@ export async function renderFirstPage(office: Office, exam: Exam): Promise<Buffe
     paper: await loadPaper(office, exam, "a4"),
     booklets: null,
   });
-  for await (const { data, width, height } of renderPdfPages(pdf, PREVIEW_PIXELS)) {
-    return sharp(data, { raw: { width, height, channels: 1 } })
-      .png()
-      .toBuffer();
-  }
-  throw new Error(`The master of exam ${exam.id} has no pages`);
+  const [{ data, width, height }] = await renderPdfPages(pdf, {
+    longSidePixels: PREVIEW_PIXELS,
+    maxPageCount: 1,
+  });
+  return sharp(data, { raw: { width, height, channels: 1 } })
+    .png()
+    .toBuffer();
 }

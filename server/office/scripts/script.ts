@@ -72,6 +72,14 @@ export function isSameSlot(a: Slot, b: Slot): boolean {
   );
 }
 
+/** `describePosition`, followed by ", version 1 of 2" if `pages` has several in that slot. */
+export function describeVersion(page: ScriptCapture, pages: readonly ScriptCapture[]): string {
+  const versions = pages.filter((other) => isSameSlot(page, other));
+  const suffix =
+    versions.length > 1 ? `, version ${versions.indexOf(page) + 1} of ${versions.length}` : "";
+  return describePosition(page) + suffix;
+}
+
 /** Leaves out removed students, as the app does. Pages of a script not yet started are not missing. */
 export function countTotals(allScripts: readonly Script[]) {
   const scripts = allScripts.filter(({ student }) => !student.archivedAt);

@@ -24,6 +24,7 @@ import type { OfficePage } from "@/server/office/ui/layout";
 import {
   type ButtonOptions,
   renderCallout,
+  renderIcon,
   renderLinkButton,
   renderListSection,
 } from "@/server/office/ui/widgets";
@@ -110,6 +111,7 @@ function renderAttendanceControl(office: Office, view: ScriptView): Html {
       role="dialog"
       aria-labelledby="absence-title"
     >
+      ${renderIcon(mdiAccountOffOutline)}
       <h2 id="absence-title">${student.displayName} has pages</h2>
       <p class="muted">The pages are kept and exported, but the student will count as absent.</p>
       ${renderActionButton(office, { ...button, label: "Mark absent anyway", variant: "primary" })}

@@ -1,5 +1,5 @@
 import { deriveProgress, isExtraSheet } from "@/rules/status";
-import { groupBy } from "@/server/office/collections";
+import { groupBy } from "@/server/collections";
 import { createNotFoundError, type Office } from "@/server/office/office";
 import type { Session } from "@/server/office/sessions/sessionQueries";
 import {

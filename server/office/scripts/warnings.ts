@@ -4,7 +4,7 @@ import { needsCheck } from "@/rules/status";
 import { getCapturePath, getScriptPath } from "@/server/office/paths";
 import { pluralise } from "@/server/office/wording";
 
-import { describeFlags, describePosition, listProblemFlags, type Script } from "./script";
+import { describeFlags, describeVersion, listProblemFlags, type Script } from "./script";
 
 /** What is wrong with a script, what to do about it, and the page on which to do that. */
 export interface ScriptWarning {
@@ -75,7 +75,7 @@ export function listWarnings(session: { id: string }, script: Script): ScriptWar
     .map<ScriptWarning>((page) => ({
       kind: "flagged",
       student,
-      problem: `${describePosition(page)}: ${describeFlags(page, pages).toLowerCase()}`,
+      problem: `${describeVersion(page, pages)}: ${describeFlags(page, pages).toLowerCase()}`,
       advice: FLAG_ADVICE[listProblemFlags(page, pages)[0]],
       url: getCapturePath(page),
     }));

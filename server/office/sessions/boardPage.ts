@@ -137,6 +137,7 @@ export function renderBoardPage(office: Office, board: Board): OfficePage {
   const { session, scripts, view } = board;
   const path = getSessionPath(session.id);
   const { content, etag } = renderLiveRegion(board);
+  const liveAttributes = html`data-live-url="${path}/board?view=${view}" data-etag="${etag}"`;
   const hasPages = scripts.some(({ pages }) => pages.length > 0);
   const teacherNames = formatList(session.teachers.map(({ displayName }) => displayName));
   return {
@@ -166,9 +167,7 @@ export function renderBoardPage(office: Office, board: Board): OfficePage {
     content: [
       renderTeacherWarning(session),
       session.state !== "open" && renderStateCard(office, session),
-      html`<div class="stack" data-live-url="${path}/board?view=${view}" data-etag="${etag}">
-        ${content}
-      </div>`,
+      html`<div class="stack" ${session.state === "open" && liveAttributes}>${content}</div>`,
       session.state === "open" && hasPages && renderStateCard(office, session),
     ],
   };

@@ -20,6 +20,16 @@ a.cell:hover { filter: brightness(1.15); }
 .legend .cell { width: 24px; height: 24px; border-radius: 6px; font-size: 0.6875rem; }
 .legend .icon { width: 14px; height: 14px; }
 
+/* Each student's pages wrap under their name, so that a whole script is in view. */
+@media (max-width: 40rem) {
+  .board tr { display: grid; grid-template-columns: repeat(12, minmax(0, 1fr)); gap: 2px; padding: 2px 8px 10px; }
+  .board th, .board td, .board thead th, .board .page-column { width: auto; padding: 0; }
+  .board .student-column { position: static; grid-area: 1 / 1 / 2 / 9; min-width: 0; padding: 0; }
+  .board .status-column { grid-area: 1 / 9 / 2 / 13; align-self: center; padding: 0; }
+  .board thead tr { padding-top: 10px; }
+  .board .cell { width: 100%; height: 32px; border-radius: 6px; }
+}
+
 .page-grid { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(9rem, 28%), 1fr)); gap: 16px 12px; }
 .page-tile { display: grid; align-content: start; gap: 4px; color: inherit; text-decoration: none; }
 .page-tile img, .page-placeholder { width: 100%; aspect-ratio: 210 / 297; border-radius: 12px; }

@@ -11,6 +11,14 @@ legend { margin-bottom: 8px; padding: 0; font-weight: 600; }
 .input[readonly] { border-style: dashed; background: none; color: var(--muted); }
 .input::placeholder { color: var(--muted); }
 .card .input, .choice-group .input { background: var(--page); }
+select.input, .card select.input {
+  appearance: none; padding-right: 44px; text-overflow: ellipsis; cursor: pointer;
+  background-image:
+    linear-gradient(45deg, transparent 50%, var(--muted) 50%),
+    linear-gradient(135deg, var(--muted) 50%, transparent 50%);
+  background-position: right 22px center, right 16px center;
+  background-size: 6px 6px; background-repeat: no-repeat;
+}
 textarea.input { min-height: 10rem; padding-block: 12px; resize: vertical; white-space: pre; }
 .input[type="file"] { padding: 16px; border-style: dashed; cursor: pointer; }
 .input::file-selector-button {

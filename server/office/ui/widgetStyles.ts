@@ -68,6 +68,7 @@ ${TONE_STYLES}
 
 .dialog { width: min(24rem, 100% - 32px); padding: 28px 20px 20px; border: 0; color: inherit; text-align: center; }
 .dialog:popover-open { display: grid; gap: 12px; }
+.dialog > .icon { justify-self: center; width: 64px; height: 64px; color: var(--accent); }
 .dialog::backdrop { background: var(--on-fill); opacity: 0.7; }
 
 .step-number {
@@ -81,6 +82,8 @@ table { width: 100%; border-collapse: collapse; }
 th, td { padding: 12px 16px; text-align: start; }
 thead th { color: var(--muted); font-size: 0.8125rem; font-weight: 500; white-space: nowrap; }
 tbody th { font-weight: 600; }
+td .wrap { overflow-wrap: normal; }
+td:first-child .hint { white-space: nowrap; }
 tbody tr { border-top: 2px solid var(--page); }
 
 @media (max-width: 40rem) {
