@@ -9,7 +9,11 @@ import type { PageKey } from "@/offline/types";
 export function PageThumbnail({ page }: { page: PageKey }) {
   const image = usePageImage(page, "thumbnail");
   return (
-    <View aria-hidden className="flex-1 items-center justify-center bg-control">
+    <View
+      aria-hidden
+      aria-busy={image.status === "loading"}
+      className="flex-1 items-center justify-center bg-control"
+    >
       {image.status === "failed" && <Icon name="cloud-queue" size={20} color="muted" />}
       {image.status === "loaded" && (
         <Image

@@ -1,5 +1,6 @@
 import { useCallback, useState } from "react";
 import { FlatList, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { RootScreenProps } from "@/app/routes";
 import { LowStorageNotice } from "@/components/LowStorageNotice";
@@ -27,6 +28,7 @@ export function ClassListScreen({ navigation, route }: RootScreenProps<"ClassLis
   const { sessionId } = route.params;
   const session = useSession(sessionId);
   const pendingShots = usePendingShots(sessionId);
+  const insets = useSafeAreaInsets();
   const { pickStudent } = useDialogs();
   const toggleAbsence = useAbsenceToggle(sessionId);
   const [filter, setFilter] = useState<"all" | "pending">("all");
@@ -50,7 +52,7 @@ export function ClassListScreen({ navigation, route }: RootScreenProps<"ClassLis
   const pendingStudents = students.filter(({ progress }) => !isStudentDone(progress.status));
 
   return (
-    <Screen testID="class-list-screen">
+    <Screen testID="class-list-screen" ignoresBottomInset>
       <DetailHeader
         title={session.className}
         subtitle={`${exam.title} · ${formatCount(exam.pageCount, "page")}`}
@@ -71,7 +73,7 @@ export function ClassListScreen({ navigation, route }: RootScreenProps<"ClassLis
         )}
         initialNumToRender={8}
         windowSize={9}
-        contentContainerClassName="grow gap-2 px-5 pb-20"
+        contentContainerClassName="grow gap-2 px-5 pb-32"
         ListHeaderComponent={
           <View className="gap-3 pb-1">
             <SyncNotice />
@@ -117,7 +119,7 @@ export function ClassListScreen({ navigation, route }: RootScreenProps<"ClassLis
           )
         }
       />
-      <ToastOutlet />
+      <ToastOutlet bottomInset={insets.bottom} />
     </Screen>
   );
 }

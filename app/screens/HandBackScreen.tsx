@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { SectionList, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { RootNavigation, RootScreenProps } from "@/app/routes";
 import { HandBackRow } from "@/components/handBack/HandBackRow";
@@ -21,7 +22,7 @@ export function HandBackScreen({ route }: RootScreenProps<"HandBack">) {
   const session = useSession(route.params.sessionId);
   if (session === undefined) return <UnavailableScreen subject="session" />;
   return (
-    <Screen testID="hand-back-screen">
+    <Screen testID="hand-back-screen" ignoresBottomInset>
       <DetailHeader title={session.className} subtitle={session.exam.title} />
       <HandBackList session={session} />
     </Screen>
@@ -30,6 +31,7 @@ export function HandBackScreen({ route }: RootScreenProps<"HandBack">) {
 
 function HandBackList({ session }: { session: SessionView }) {
   const navigation = useNavigation<RootNavigation>();
+  const insets = useSafeAreaInsets();
   const sections = useHandBackSections(session);
   return (
     <SectionList
@@ -47,7 +49,7 @@ function HandBackList({ session }: { session: SessionView }) {
         <View className="gap-3 pt-2">
           <View>
             <AppText role="heading" size="2xl" font="bold">
-              Before you hand the booklets back
+              {"Before you hand\nthe booklets back"}
             </AppText>
             <AppText
               size="lg"
@@ -60,6 +62,7 @@ function HandBackList({ session }: { session: SessionView }) {
           <SyncNotice />
         </View>
       }
+      ListFooterComponent={<View style={{ height: insets.bottom }} />}
       ListEmptyComponent={
         <EmptyState
           icon="done-all"

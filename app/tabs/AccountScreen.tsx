@@ -23,7 +23,7 @@ export function AccountScreen({ navigation }: TabScreenProps<"Account">) {
   useScrollToTop(scrollRef);
 
   return (
-    <Screen testID="account-screen" hasTabBar>
+    <Screen testID="account-screen" ignoresBottomInset>
       <ScrollView ref={scrollRef} contentContainerClassName="gap-2 px-5 pb-5">
         <TabHeader title="Account" />
         <ProfileCard />

@@ -39,7 +39,7 @@ export function SessionsScreen() {
   }
 
   return (
-    <Screen testID="sessions-screen" hasTabBar>
+    <Screen testID="sessions-screen" ignoresBottomInset>
       <FlatList
         ref={listRef}
         data={sessions}

@@ -34,7 +34,7 @@ export function UploadsScreen() {
   useWakeLock(isOnline && isQueueSending(queue.jobs));
 
   return (
-    <Screen testID="uploads-screen" hasTabBar>
+    <Screen testID="uploads-screen" ignoresBottomInset>
       <SectionList
         {...SECTION_LIST_PROPS}
         ref={listRef}

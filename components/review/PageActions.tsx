@@ -16,15 +16,34 @@ interface PageActionsProps {
   corrections: PageCorrections;
 }
 
+/** Returns the ways to resolve the page's flags, with the recommended one last. */
+function listFlagActions({ page, copies, corrections }: PageActionsProps) {
+  if (copies.length === 1) {
+    return page.needsCheck
+      ? [{ label: "Looks fine", onPress: () => corrections.markPageChecked(page) }]
+      : [];
+  }
+  const keepAll = {
+    label: copies.length === 2 ? "Keep both" : "Keep all",
+    onPress: () => corrections.keepAllCopies(page, copies),
+  };
+  const keepOne = { label: "Keep this one", onPress: () => corrections.keepOnlyCopy(page, copies) };
+  return page.needsCheck ? [keepAll, keepOne] : [keepOne];
+}
+
 export function PageActions({ page, copies, corrections }: PageActionsProps) {
   const { id: pageId, sessionId, studentId, pageNo } = page;
   const navigation = useNavigation<RootNavigation>();
-  const hasDuplicate = copies.length > 1;
-  const buttonProps = { isDisabled: corrections.isBusy, className: "grow" };
 
   function openCamera(kind: "retake" | "replace") {
     navigation.navigate("Camera", { sessionId, studentId, intent: { kind, pageId } });
   }
+
+  const retake = { label: "Retake", onPress: () => openCamera("retake") };
+  const replace = { label: "Replace", onPress: () => openCamera("replace") };
+  const flagActions = listFlagActions({ page, copies, corrections });
+  const actions = [retake, ...(page.canReplace ? [replace] : []), ...flagActions];
+  const primaryAction = flagActions.at(-1) ?? retake;
 
   return (
     <ScrollView
@@ -48,35 +67,17 @@ export function PageActions({ page, copies, corrections }: PageActionsProps) {
         onEdit={() => corrections.renumberPage(page)}
       />
       <View className="flex-row flex-wrap gap-2">
-        <Button
-          {...buttonProps}
-          label="Retake"
-          variant={hasDuplicate || page.needsCheck ? "secondary" : "primary"}
-          onPress={() => openCamera("retake")}
-        />
-        {page.canReplace && (
+        {actions.map(({ label, onPress }) => (
           <Button
-            {...buttonProps}
-            label="Replace"
-            variant="secondary"
-            onPress={() => openCamera("replace")}
+            key={label}
+            label={label}
+            variant={label === primaryAction.label ? "primary" : "secondary"}
+            isCompact={actions.length > 2}
+            isDisabled={corrections.isBusy}
+            className="grow"
+            onPress={onPress}
           />
-        )}
-        {hasDuplicate && (
-          <Button
-            {...buttonProps}
-            label="Keep this one"
-            onPress={() => corrections.keepOnlyCopy(page, copies)}
-          />
-        )}
-        {page.needsCheck && (
-          <Button
-            {...buttonProps}
-            label="Looks fine"
-            variant={hasDuplicate ? "secondary" : "primary"}
-            onPress={() => corrections.markPageChecked(page)}
-          />
-        )}
+        ))}
       </View>
     </ScrollView>
   );

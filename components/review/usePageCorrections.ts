@@ -6,6 +6,11 @@ import type { PageView, StudentView } from "@/offline/views";
 import { isExtraSheet } from "@/rules/status";
 import { formatPageName } from "@/utils/pageText";
 
+/** Resolving a duplicate clears only that flag. Any other still needs its own "Looks fine". */
+function isOnlyFlaggedDuplicate(page: PageView): boolean {
+  return page.needsCheck && page.flags.every((flag) => flag === "duplicate");
+}
+
 /**
  * The corrections of Page review, each with its question. A correction creates a new capture, which
  * is passed to `onShowPage` so that the screen follows the page.
@@ -86,14 +91,31 @@ export function usePageCorrections(
     return runOperation(async () => {
       for (const copy of copies.filter(({ id }) => id !== page.id))
         await corrections.setPageAside(copy);
-      // Any other flag still needs its own "Looks fine".
-      if (page.needsCheck && page.flags.every((flag) => flag === "duplicate"))
-        await corrections.markPageChecked(page);
+
+      if (isOnlyFlaggedDuplicate(page)) await corrections.markPageChecked(page);
       setToast({ message: "Kept. The rest is in Earlier versions." });
     });
   }
 
-  return { isBusy, renumberPage, rotatePage, setPageAside, markPageChecked, keepOnlyCopy };
+  /** Resolves a duplicate by accepting all of `copies`. `page` is the copy on screen. */
+  function keepAllCopies(page: PageView, copies: PageView[]) {
+    return runOperation(async () => {
+      for (const copy of copies) {
+        if (copy.id === page.id || isOnlyFlaggedDuplicate(copy))
+          await corrections.markPageChecked(copy);
+      }
+    });
+  }
+
+  return {
+    isBusy,
+    renumberPage,
+    rotatePage,
+    setPageAside,
+    markPageChecked,
+    keepOnlyCopy,
+    keepAllCopies,
+  };
 }
 
 export type PageCorrections = ReturnType<typeof usePageCorrections>;

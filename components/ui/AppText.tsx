@@ -7,7 +7,7 @@ const SIZE_CLASSES = {
   lg: "text-lg",
   xl: "text-xl",
   "2xl": "text-2xl",
-  "5xl": "text-5xl tracking-tighter",
+  "5xl": "text-5xl tracking-[-1px]",
   /** For a span nested in another AppText, or a size that `style` sets. */
   inherit: "",
 };

@@ -4,12 +4,12 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 interface ScreenProps extends PropsWithChildren {
   testID: string;
-  /** The tab bar already covers the bottom inset. */
-  hasTabBar?: boolean;
+  /** For a screen above the tab bar, or a list that scrolls under the home bar and pads itself. */
+  ignoresBottomInset?: boolean;
 }
 
 /** The root of a screen: the page colour, the safe area and a centred column on tablets. */
-export function Screen({ testID, hasTabBar = false, children }: ScreenProps) {
+export function Screen({ testID, ignoresBottomInset = false, children }: ScreenProps) {
   const insets = useSafeAreaInsets();
   return (
     <View
@@ -19,7 +19,7 @@ export function Screen({ testID, hasTabBar = false, children }: ScreenProps) {
       style={{
         paddingTop: insets.top,
         paddingRight: insets.right,
-        paddingBottom: hasTabBar ? 0 : insets.bottom,
+        paddingBottom: ignoresBottomInset ? 0 : insets.bottom,
         paddingLeft: insets.left,
       }}
     >

@@ -8,7 +8,7 @@ import { Button } from "./Button";
 import { FadeIn } from "./FadeIn";
 
 /** Draws the toast at the bottom of its parent, so each screen can keep its buttons uncovered. */
-export function ToastOutlet() {
+export function ToastOutlet({ bottomInset = 0 }: { bottomInset?: number }) {
   const toast = useCurrentToast();
   const setToast = useSetToast();
   const isFocused = useIsFocused();
@@ -16,7 +16,7 @@ export function ToastOutlet() {
 
   const { message, onUndo } = toast;
   return (
-    <View className="absolute inset-x-5 bottom-3">
+    <View className="absolute inset-x-5 bottom-3" style={{ marginBottom: bottomInset }}>
       <FadeIn key={message}>
         <View
           role="status"

@@ -15,7 +15,7 @@ import { runTour, TOUR_NAMES } from "./runTour";
 import { applyVariant, DEFAULT_VARIANT, type Variant, VARIANTS } from "./variants";
 
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, "out/screenshots");
-const IMAGE_LOAD_DELAY_MS = 800;
+const SETTLE_DELAY_MS = 500;
 const LAYOUT_DELAY_MS = 250;
 
 function selectNames<Name extends string>(
@@ -50,7 +50,8 @@ async function main(): Promise<void> {
   const stateNames: string[] = [];
 
   async function captureVariants(page: Page, stateName: string): Promise<void> {
-    await page.waitForTimeout(IMAGE_LOAD_DELAY_MS);
+    await page.locator("[aria-busy=true]:visible").first().waitFor({ state: "hidden" });
+    await page.waitForTimeout(SETTLE_DELAY_MS);
     for (const variant of variants) {
       await applyVariant(page, variant);
       await page.waitForTimeout(LAYOUT_DELAY_MS);

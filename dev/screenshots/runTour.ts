@@ -44,7 +44,14 @@ export async function runTour(
       await phone.page.getByText(expectedText).filter({ visible: true }).first().waitFor();
       await onState(phone.page, stateName);
     };
-    await TOURS[name]({ phone, server, school, recordState }).finally(phone.close);
+    try {
+      await TOURS[name]({ phone, server, school, recordState });
+    } catch (error) {
+      await phone.page.screenshot({ path: `out/failures/${name}-tour.png` });
+      throw error;
+    } finally {
+      await phone.close();
+    }
     if (phone.pageErrors.length > 0)
       throw new AggregateError(phone.pageErrors, `Uncaught errors in tour "${name}"`);
   } finally {
