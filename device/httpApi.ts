@@ -1,4 +1,4 @@
-import axios, { type AxiosRequestConfig, type AxiosResponse } from "axios";
+import { type AxiosRequestConfig, type AxiosResponse, create as createAxios } from "axios";
 import type { ZodType } from "zod";
 
 import { credentialsSchema } from "@/contract/auth";
@@ -46,7 +46,7 @@ export interface HttpApiOptions {
 
 export function createHttpApi(options: HttpApiOptions): SheafApi {
   const { baseUrl, createFilePart, adapter, timeouts = DEFAULT_TIMEOUTS } = options;
-  const http = axios.create({ baseURL: baseUrl, adapter, validateStatus: null });
+  const http = createAxios({ baseURL: baseUrl, adapter, validateStatus: null });
 
   async function sendRequest(context: RequestContext | null, config: AxiosRequestConfig) {
     try {

@@ -49,6 +49,16 @@ export function getEffectiveFlags(
     : [...page.flags];
 }
 
+/**
+ * Lists the pages whose number occurs more than once. Passing this usually empty list as
+ * `studentPages` gives the same flags without comparing every pair of pages.
+ */
+export function listPagesSharingNumber<Page extends ActivePage>(pages: readonly Page[]): Page[] {
+  const countsByPageNo: number[] = [];
+  for (const { pageNo } of pages) countsByPageNo[pageNo] = (countsByPageNo[pageNo] ?? 0) + 1;
+  return pages.filter(({ pageNo }) => countsByPageNo[pageNo] > 1);
+}
+
 export function needsCheck(page: ActivePage, studentPages: readonly ActivePage[]): boolean {
   return !page.isChecked && getEffectiveFlags(page, studentPages).some((flag) => flag !== "extra");
 }
@@ -68,6 +78,7 @@ export function deriveProgress(
     pages.filter((page) => !isExtraSheet(page)).map((page) => page.pageNo),
   );
   const missingPageNos = listPageNos(pageCount).filter((pageNo) => !capturedPageNos.has(pageNo));
+  const pagesSharingNumber = listPagesSharingNumber(pages);
 
   let status: StudentStatus = "pending";
   if (isAbsent(pages, absenceMarks)) status = "absent";
@@ -78,7 +89,7 @@ export function deriveProgress(
     status,
     capturedCount: pageCount - missingPageNos.length,
     missingPageNos,
-    toCheckCount: pages.filter((page) => needsCheck(page, pages)).length,
+    toCheckCount: pages.filter((page) => needsCheck(page, pagesSharingNumber)).length,
   };
 }
 

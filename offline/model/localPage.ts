@@ -1,8 +1,8 @@
 import type { AcceptedShotRow, CaptureRow, JobRow } from "@/offline/storage/rows";
 import type { PageView } from "@/offline/views";
 
-/** A page with its stored flags, before it is compared with the student's other pages. */
-export type StoredPage = Omit<PageView, "isChecked" | "needsCheck">;
+/** A page with its stored flags, before marks and the student's other pages are considered. */
+export type StoredPage = Omit<PageView, "needsCheck">;
 
 /** An accepted shot or a capture on this phone, active or not. */
 export interface LocalPage {
@@ -26,6 +26,7 @@ export function describeShot(shot: AcceptedShotRow, renderError: string | null):
       uploadState: renderError === null ? "processing" : "failed",
       lastError: renderError,
       canReplace: true,
+      isChecked: false,
       isUncropped: shot.photo.corners === null,
     },
   };
@@ -46,6 +47,7 @@ export function describeCapture(capture: CaptureRow, job: JobRow): LocalPage {
       uploadState: job.state,
       lastError: job.lastError,
       canReplace: !job.hasStarted,
+      isChecked: false,
       isUncropped: capture.isUncropped,
     },
   };

@@ -7,6 +7,7 @@ import {
   deriveProgress,
   getEffectiveFlags,
   isExtraSheet,
+  listPagesSharingNumber,
   needsCheck,
 } from "@/rules/status";
 
@@ -28,10 +29,11 @@ export interface StudentSources {
 export function buildStudentView(sources: StudentSources, previous?: StudentView): StudentView {
   const { remote, markJobs } = sources;
   const activePages = listActivePages(sources);
+  const pagesSharingNumber = listPagesSharingNumber(activePages);
   const pages = activePages.map((page) => ({
     ...page,
-    flags: getEffectiveFlags(page, activePages),
-    needsCheck: needsCheck(page, activePages),
+    flags: getEffectiveFlags(page, pagesSharingNumber),
+    needsCheck: needsCheck(page, pagesSharingNumber),
   }));
   return reuseIfEqual(previous, {
     id: remote.id,
@@ -64,7 +66,7 @@ function listActivePages({ sessionId, remote, localPages, markJobs, inactiveIds 
   ]);
   return [...localPages, ...remotePages]
     .filter((page) => !inactiveIds.has(page.id))
-    .map((page) => ({ ...page, isChecked: checkedIds.has(page.id) }))
+    .map((page) => (checkedIds.has(page.id) ? { ...page, isChecked: true } : page))
     .sort(comparePages);
 }
 
@@ -82,6 +84,7 @@ function describeRemotePage(page: RemotePage, sessionId: string, studentId: stri
     lastError: null,
     canReplace: false,
     isUncropped: false,
+    isChecked: false,
   };
 }
 

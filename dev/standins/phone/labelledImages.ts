@@ -35,6 +35,7 @@ export function createLabelledPhoto(label: string): Photo {
     width: 3000,
     height: 4000,
     readPreview: rejectReading,
+    readOverview: rejectReading,
     readPage: rejectReading,
     async renderPage({ corners: [{ x, y }] }) {
       if (isDisposed) throw new Error(`Photo "${label}" is disposed`);
