@@ -11,7 +11,7 @@ import { renderCleanPage } from "./renderPage";
 import { runInScope, type SkiaApi } from "./skia/api";
 import { getImageSize, rotateImage, scaleImage } from "./skia/images";
 import { createPageSampler } from "./skia/sampler";
-import type { EncodedPage, PageGeometry, PageReader, Photo } from "./types";
+import type { EncodedPage, GrayImage, PageGeometry, PageReader, Photo } from "./types";
 
 const JPEG_QUALITY = 0.8;
 const THUMBNAIL_LONG_SIDE = 400;
@@ -36,6 +36,16 @@ async function encodePage(skia: SkiaApi, codec: ImageCodec, page: SkImage): Prom
 function createOverview({ skia, reduced, photoSize }: PhotoImages, geometry: PageGeometry) {
   const samplePage = createPageSampler(skia, [reduced], photoSize);
   return createPageOverview(samplePage, resolveGeometry(geometry, photoSize));
+}
+
+/** Halves the reduced image first, so that thin strokes look the same in every shot of a page. */
+function readOverview(images: PhotoImages, geometry: PageGeometry): GrayImage {
+  const { width, height } = getImageSize(images.reduced);
+  const halfSize = { width: Math.ceil(width / 2), height: Math.ceil(height / 2) };
+  return runInScope((track) => {
+    const reduced = track(scaleImage(images.skia, images.reduced, halfSize));
+    return createOverview({ ...images, reduced }, geometry).pixels;
+  });
 }
 
 async function renderPage(images: PhotoImages, codec: ImageCodec, geometry: PageGeometry) {
@@ -66,7 +76,7 @@ function createPhoto(bytes: Uint8Array, images: PhotoImages, codec: ImageCodec):
     ...images.photoSize,
     readPreview: () => runOperation(() => readPreview(images)),
     readPage: () => runOperation(() => readPage(images)),
-    readOverview: (geometry) => runOperation(() => createOverview(images, geometry).pixels),
+    readOverview: (geometry) => runOperation(() => readOverview(images, geometry)),
     renderPage: (geometry) => runOperation(() => renderPage(images, codec, geometry)),
     dispose() {
       if (!isDisposed && operationCount === 0) images.dispose();

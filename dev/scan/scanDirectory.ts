@@ -45,7 +45,6 @@ export async function scanDirectory(
   outputDirectory: string,
 ): Promise<ScanRecord[]> {
   const files = await listJpegNames(inputDirectory);
-  if (files.length === 0) throw new Error(`${inputDirectory} contains no .jpg files`);
   await mkdir(outputDirectory, { recursive: true });
   if ((await realpath(inputDirectory)) === (await realpath(outputDirectory))) {
     throw new Error("The output directory is the input directory: the photos would be overwritten");

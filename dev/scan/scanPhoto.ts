@@ -13,10 +13,12 @@ export interface ScanResult {
 
 export async function listJpegNames(directory: string): Promise<string[]> {
   const entries = await readdir(directory, { withFileTypes: true });
-  return entries
+  const names = entries
     .filter((entry) => !entry.isDirectory() && /\.jpe?g$/i.test(entry.name))
     .map((entry) => entry.name)
     .sort();
+  if (names.length === 0) throw new Error(`${directory} contains no .jpg files`);
+  return names;
 }
 
 /** Makes the same calls as the app does for one shot. */
