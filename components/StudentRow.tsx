@@ -38,9 +38,9 @@ export const StudentRow = memo(function StudentRow({
         {formatRosterNo(student.rosterNo)}
       </AppText>
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-        {/* The chip wraps under the name when large text leaves less than this width. */}
-        <View className="grow basis-24">
-          <AppText font="semibold" numberOfLines={2}>
+        {/* The chip wraps under the name when the two do not fit side by side. */}
+        <View className="max-w-full grow">
+          <AppText font="semibold" numberOfLines={3} className="text-left">
             {student.displayName}
           </AppText>
           <AppText size="sm" color="muted">

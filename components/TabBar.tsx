@@ -5,15 +5,14 @@ import type { TabParamList } from "@/app/routes";
 import { FixedText } from "@/components/ui/AppText";
 import { Touchable } from "@/components/ui/Touchable";
 import { useAccountState } from "@/contexts/AccountContext";
+import { countUnsentItems } from "@/utils/uploadGroups";
 
 import { TabIcon } from "./TabIcon";
 
 const MAX_BADGE_COUNT = 999;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const unsentCount = useAccountState(
-    ({ queue }) => queue.unsentPageCount + queue.unsentChangeCount,
-  );
+  const unsentCount = useAccountState(({ queue }) => countUnsentItems(queue));
 
   return (
     <View

@@ -22,7 +22,7 @@ export function UnavailableScreen({ subject }: { subject: keyof typeof TITLES })
         <EmptyState
           icon="lock"
           title={TITLES[subject]}
-          message="Pages that are not yet uploaded stay on this phone. If this is a mistake, ask the school office."
+          message="Pages that are not yet uploaded stay on this phone. If this is a mistake, ask the office."
         >
           <Button
             label="Go to Sessions"

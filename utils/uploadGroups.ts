@@ -1,4 +1,4 @@
-import type { JobState, JobView } from "@/offline/views";
+import type { JobState, JobView, QueueView } from "@/offline/views";
 
 import { groupBy } from "./collections";
 
@@ -48,4 +48,8 @@ export function isQueueSending(jobs: readonly JobView[]): boolean {
   return jobs.some(({ state, nextTryAt }) =>
     state === "failed" ? nextTryAt !== null : state !== "done",
   );
+}
+
+export function countUnsentItems(queue: QueueView): number {
+  return queue.unsentPageCount + queue.unsentChangeCount;
 }

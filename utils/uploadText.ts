@@ -4,6 +4,7 @@ import type { JobView, QueueView } from "@/offline/views";
 
 import { formatCount, formatPageList } from "./format";
 import { formatNextTry } from "./timeText";
+import { countUnsentItems } from "./uploadGroups";
 
 export const EMPTY_QUEUE_TEXT = "Nothing waiting to upload.";
 
@@ -51,14 +52,13 @@ export function describeQueue(
   isOnline: boolean,
   pendingShotCount: number,
 ): { tone: Tone; text: string } {
-  const unsentCount = queue.unsentPageCount + queue.unsentChangeCount;
-  if (unsentCount === 0) return { tone: "complete", text: "You can leave now." };
+  if (countUnsentItems(queue) === 0) return { tone: "complete", text: "You can leave now." };
   if (queue.jobs.some((job) => job.state === "failed" && job.nextTryAt === null)) {
     return { tone: "failed", text: "Some uploads need you." };
   }
   if (pendingShotCount > 0) return { tone: "flagged", text: "Answer below to finish." };
-  if (!isOnline) return { tone: "flagged", text: "Connect to send the rest." };
-  return { tone: "neutral", text: "Keep Sheaf open to finish." };
+  if (!isOnline) return { tone: "flagged", text: "Connect to finish." };
+  return { tone: "neutral", text: "Keep Sheaf open." };
 }
 
 /** Returns the title of the sign-out warning, or null if everything is on the server. */

@@ -7,6 +7,7 @@ import { Icon } from "@/components/ui/Icon";
 import { Screen } from "@/components/ui/Screen";
 import { usePorts } from "@/contexts/PortsContext";
 import { useAnnouncement } from "@/contexts/useAnnouncement";
+import { useIsNarrow } from "@/contexts/useIsNarrow";
 import type { SignInError } from "@/offline/types";
 import { type ErrorText, SIGN_IN_ERROR_TEXTS } from "@/utils/errorText";
 
@@ -17,6 +18,7 @@ interface SignInScreenProps {
 
 export function SignInScreen({ isSigningIn, error }: SignInScreenProps) {
   const { client } = usePorts();
+  const isNarrow = useIsNarrow();
   return (
     <Screen testID="sign-in-screen">
       <ScrollView
@@ -24,7 +26,7 @@ export function SignInScreen({ isSigningIn, error }: SignInScreenProps) {
         alwaysBounceVertical={false}
       >
         <View className="max-h-[640px] grow items-center justify-center py-6">
-          <SheafMark size={104} />
+          <SheafMark size={isNarrow ? 80 : 104} />
           <AppText role="heading" size="5xl" font="bold" className="mt-2">
             Sheaf
           </AppText>
@@ -39,7 +41,7 @@ export function SignInScreen({ isSigningIn, error }: SignInScreenProps) {
           {error !== null && <SignInErrorCard {...SIGN_IN_ERROR_TEXTS[error]} />}
           <Button
             label="Sign in with school account"
-            icon="school"
+            icon={isNarrow ? undefined : "school"}
             isBusy={isSigningIn}
             onPress={() => void client.signIn()}
           />

@@ -71,7 +71,7 @@ export function SessionsScreen() {
                 />
               }
             >
-              <AppText size="lg">
+              <AppText size="lg" numberOfLines={2}>
                 {`${getGreeting(now)}, `}
                 <AppText size="inherit" font="semibold" color="accent-text">
                   {getShortName(account.user.displayName)}

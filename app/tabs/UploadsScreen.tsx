@@ -60,7 +60,7 @@ export function UploadsScreen() {
             <EmptyState
               icon="cloud-done"
               title={EMPTY_QUEUE_TEXT}
-              message="Pages you capture are sent to your school by themselves."
+              message="Pages go to your school as you capture them, and you can follow them here."
             />
           ) : null
         }

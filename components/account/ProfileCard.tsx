@@ -8,17 +8,19 @@ import { getInitials } from "@/utils/names";
 export function ProfileCard() {
   const { user, school } = useAccount();
   return (
-    <Card className="flex-row items-center gap-4 p-5">
+    <Card className="items-center gap-3 p-5">
       <View aria-hidden className="h-20 w-20 items-center justify-center rounded-2xl bg-accent">
         <FixedText fontSize={30} font="bold" color="on-fill">
           {getInitials(user.displayName)}
         </FixedText>
       </View>
-      <View accessible className="flex-1">
-        <AppText size="xl" font="bold">
+      <View accessible className="self-stretch">
+        <AppText size="xl" font="bold" className="text-center">
           {user.displayName}
         </AppText>
-        <AppText color="muted">{school.name}</AppText>
+        <AppText color="muted" className="text-center">
+          {school.name}
+        </AppText>
       </View>
     </Card>
   );

@@ -43,23 +43,24 @@ export function Dialog<Result>({
       <Backdrop onPress={() => onClose(null)} />
       <View className="my-5 w-full max-w-dialog shrink">
         <FadeIn style={{ flexShrink: 1 }}>
-          <ScrollView
-            className="grow-0 rounded-2xl bg-card"
-            contentContainerClassName="gap-2 p-6"
-            alwaysBounceVertical={false}
-          >
-            <View className={`mb-2 self-center rounded-3xl p-4 ${tintClass}`}>
-              <Icon name={icon} size={48} color={textColor} />
-            </View>
-            <AppText role="heading" size="xl" font="bold" className="text-center">
-              {title}
-            </AppText>
-            {message !== undefined && (
-              <AppText color="muted" className="text-center">
-                {message}
+          <View className="shrink rounded-2xl bg-card">
+            <ScrollView
+              contentContainerClassName="gap-2 px-6 pb-2 pt-6"
+              alwaysBounceVertical={false}
+            >
+              <View className={`mb-2 self-center rounded-3xl p-4 ${tintClass}`}>
+                <Icon name={icon} size={48} color={textColor} />
+              </View>
+              <AppText role="heading" size="xl" font="bold" className="text-center">
+                {title}
               </AppText>
-            )}
-            <View className="mt-3 gap-2">
+              {message !== undefined && (
+                <AppText color="muted" className="text-center">
+                  {message}
+                </AppText>
+              )}
+            </ScrollView>
+            <View className="gap-2 px-6 pb-6 pt-3">
               {actions.map(({ label, value, variant }, index) => (
                 <Button
                   key={label}
@@ -69,7 +70,7 @@ export function Dialog<Result>({
                 />
               ))}
             </View>
-          </ScrollView>
+          </View>
         </FadeIn>
       </View>
     </View>

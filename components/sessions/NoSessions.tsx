@@ -15,7 +15,7 @@ export function NoSessions() {
       <EmptyState
         icon="event-note"
         title="No exams assigned to you yet."
-        message="When the school office assigns you a class, it appears here."
+        message="Your classes appear here as soon as the school office assigns them."
       />
     );
   }

@@ -2,7 +2,6 @@ import { View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
-import { ProgressRing } from "@/components/ui/ProgressRing";
 import { SummaryCard } from "@/components/ui/SummaryCard";
 import { useAccountState } from "@/contexts/AccountContext";
 import type { SessionView } from "@/offline/views";
@@ -20,15 +19,12 @@ export function SessionsSummary({ sessions, now }: { sessions: SessionView[]; no
 
   return (
     <SummaryCard
-      ring={
-        <ProgressRing
-          accessibilityLabel="Students done in all sessions"
-          size={104}
-          count={doneCount}
-          total={studentCount}
-          text={formatPercentage(doneCount, studentCount)}
-        />
-      }
+      ring={{
+        accessibilityLabel: "Students done in all sessions",
+        count: doneCount,
+        total: studentCount,
+        text: formatPercentage(doneCount, studentCount),
+      }}
     >
       <AppText
         size="lg"

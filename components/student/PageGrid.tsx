@@ -1,4 +1,5 @@
-import { useEffect, useRef } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useRef } from "react";
 import { FlatList, useWindowDimensions, View } from "react-native";
 
 import type { PageView } from "@/offline/views";
@@ -37,11 +38,13 @@ export function PageGrid({ pageCount, pages, onOpenSlot }: PageGridProps) {
     findSlotIndex(slots, 1, findLatestPage(pages)?.id) / columnCount,
   );
   const scrolledRowIndex = useRef(latestRowIndex);
-  useEffect(() => {
-    if (scrolledRowIndex.current === latestRowIndex) return;
-    scrolledRowIndex.current = latestRowIndex;
-    listRef.current?.scrollToIndex({ index: latestRowIndex, viewPosition: 0.5, animated: false });
-  }, [latestRowIndex]);
+  useFocusEffect(
+    useCallback(() => {
+      if (scrolledRowIndex.current === latestRowIndex) return;
+      scrolledRowIndex.current = latestRowIndex;
+      listRef.current?.scrollToIndex({ index: latestRowIndex, viewPosition: 0.5, animated: false });
+    }, [latestRowIndex]),
+  );
 
   return (
     <FlatList

@@ -8,13 +8,10 @@ import { isStudentDone, type StudentProgress } from "@/rules/status";
 export function StudentStatusLine({ progress }: { progress: StudentProgress }) {
   const { status, missingPageNos, toCheckCount } = progress;
   return (
-    <View
-      accessible
-      className="flex-row flex-wrap items-center justify-center gap-x-3 gap-y-1 px-5 py-3"
-    >
+    <View accessible className="flex-row items-center justify-center gap-3 px-5 py-3">
       <StatusChip status={status} />
       {!isStudentDone(status) && (
-        <AppText numberOfLines={2} className="shrink text-center">
+        <AppText numberOfLines={2} className="shrink">
           {"Missing "}
           <AppText size="inherit" font="bold" color="accent-text">
             {formatPageRanges(missingPageNos)}

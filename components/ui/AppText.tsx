@@ -24,6 +24,7 @@ const COLOR_CLASSES = {
   foreground: "text-foreground",
   muted: "text-muted",
   page: "text-page",
+  white: "text-white",
   "accent-text": "text-accent-text",
   "complete-text": "text-complete-text",
   "flagged-text": "text-flagged-text",

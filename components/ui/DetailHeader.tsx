@@ -24,7 +24,7 @@ export function DetailHeader({ title, subtitle, action, onBack }: DetailHeaderPr
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText size="sm" color="muted" numberOfLines={2} className="text-center">
+          <AppText size="sm" color="muted" numberOfLines={1} className="text-center">
             {subtitle}
           </AppText>
         )}

@@ -9,7 +9,7 @@ import { TONES } from "./tones";
 
 const ANIMATION_DURATION_MS = 450;
 
-interface ProgressRingProps {
+export interface ProgressRingProps {
   count: number;
   total: number;
   size: number;

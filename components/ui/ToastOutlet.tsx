@@ -20,9 +20,9 @@ export function ToastOutlet({ bottomInset = 0 }: { bottomInset?: number }) {
       <FadeIn key={message}>
         <View
           role="status"
-          className="min-h-14 flex-row items-center gap-3 rounded-2xl bg-foreground p-1.5 pl-4"
+          className="min-h-14 flex-row items-center gap-3 rounded-2xl border border-muted bg-black p-1.5 pl-4"
         >
-          <AppText font="medium" color="page" numberOfLines={3} className="flex-1">
+          <AppText font="medium" color="white" numberOfLines={3} className="flex-1">
             {message}
           </AppText>
           {onUndo !== undefined && (

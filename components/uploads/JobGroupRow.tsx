@@ -43,11 +43,16 @@ export function JobGroupRow({ jobs }: { jobs: JobView[] }) {
 
 function JobProgress({ job }: { job: JobView }) {
   const fraction = useAccountState((state) => state.uploadProgress[job.id] ?? 0);
+  const label = describeJobs([job]);
   return (
-    <ProgressBar
-      fraction={fraction}
-      accessibilityLabel={`${job.studentName}, ${describeJobs([job])}`}
-    />
+    <View className="flex-row items-center gap-3 pr-1">
+      <AppText size="sm" color="muted" className="min-w-14 shrink">
+        {label}
+      </AppText>
+      <View className="flex-1">
+        <ProgressBar fraction={fraction} accessibilityLabel={`${job.studentName}, ${label}`} />
+      </View>
+    </View>
   );
 }
 

@@ -1,35 +1,28 @@
 import { AppText } from "@/components/ui/AppText";
-import { ProgressRing } from "@/components/ui/ProgressRing";
 import { SummaryCard } from "@/components/ui/SummaryCard";
 import { TONES } from "@/components/ui/tones";
 import { useAccountState } from "@/contexts/AccountContext";
 import type { QueueView } from "@/offline/views";
 import { formatCount, formatPercentage } from "@/utils/format";
-import {
-  describeQueue,
-  describeUnsentWork,
-  EMPTY_QUEUE_TEXT,
-  measureQueueProgress,
-} from "@/utils/uploadText";
+import { countUnsentItems } from "@/utils/uploadGroups";
+import { describeQueue, EMPTY_QUEUE_TEXT, measureQueueProgress } from "@/utils/uploadText";
 
 export function UploadsSummary({ queue }: { queue: QueueView }) {
   const isOnline = useAccountState((state) => state.isOnline);
   const pendingShotCount = useAccountState((state) => state.pendingShots.length);
   const { sentCount, totalCount, noun } = measureQueueProgress(queue);
+  const isFinished = countUnsentItems(queue) === 0;
   const answer = describeQueue(queue, isOnline, pendingShotCount);
 
   return (
     <SummaryCard
-      ring={
-        <ProgressRing
-          accessibilityLabel="Uploaded today"
-          size={104}
-          tone="complete"
-          count={sentCount}
-          total={totalCount}
-          text={formatPercentage(sentCount, totalCount)}
-        />
-      }
+      ring={{
+        accessibilityLabel: "Uploaded today",
+        tone: isFinished ? "complete" : "accent",
+        count: sentCount,
+        total: totalCount,
+        text: formatPercentage(sentCount, totalCount),
+      }}
     >
       <AppText
         size="lg"
@@ -38,7 +31,7 @@ export function UploadsSummary({ queue }: { queue: QueueView }) {
       <AppText font="medium" color={TONES[answer.tone].textColor}>
         {answer.text}
       </AppText>
-      {describeUnsentWork(queue) === null && (
+      {isFinished && (
         <AppText size="sm" color="muted">
           {EMPTY_QUEUE_TEXT}
         </AppText>

@@ -1,4 +1,4 @@
-// Usage: npm run screenshots -- [--tour NAME]... [--variant NAME]...
+// Usage: npm run screenshots -- [--tour NAME]... [--variant NAME]... [--update-readme]
 // Writes every state in every variant, and their contact sheets, to out/screenshots/.
 
 import { rm } from "node:fs/promises";
@@ -11,6 +11,7 @@ import { serveWebApp } from "@/dev/harness/webApp";
 import { REPOSITORY_ROOT } from "@/dev/start/expoCli";
 
 import { writeContactSheets } from "./contactSheet";
+import { writeReadmeImages } from "./readmeImages";
 import { runTour, TOUR_NAMES } from "./runTour";
 import { applyVariant, DEFAULT_VARIANT, type Variant, VARIANTS } from "./variants";
 
@@ -39,6 +40,7 @@ async function main(): Promise<void> {
     options: {
       tour: { type: "string", multiple: true },
       variant: { type: "string", multiple: true },
+      "update-readme": { type: "boolean" },
     },
   });
   const tourNames = selectNames(TOUR_NAMES, values.tour);
@@ -82,6 +84,7 @@ async function main(): Promise<void> {
       );
     }
   }
+  if (values["update-readme"]) await writeReadmeImages(OUTPUT_DIRECTORY);
   console.log(
     `Wrote ${stateNames.length} states × ${variants.length} variants to ${OUTPUT_DIRECTORY}`,
   );

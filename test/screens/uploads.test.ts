@@ -72,7 +72,7 @@ describe("describeQueue", () => {
 
   it("asks the teacher to stay for an unsent absence mark", () => {
     expect(describeQueue(createQueue({ unsentChangeCount: 1 }), true, 0).text).toBe(
-      "Keep Sheaf open to finish.",
+      "Keep Sheaf open.",
     );
   });
 

@@ -1,6 +1,8 @@
 import { openClass, openStudent, openTab, signIn } from "@/dev/harness/teacherActions";
 import { overrideAccountState, pressButtons, type Tour } from "@/dev/screenshots/tour";
 
+const COMPLETED_UPLOAD_COUNT = 5;
+
 export const tourUploads: Tour = async ({ phone: { page }, server, school, recordState }) => {
   await signIn(page, server.mailbox, school.teacher.email);
   await openClass(page, "Class 7B");
@@ -10,8 +12,11 @@ export const tourUploads: Tour = async ({ phone: { page }, server, school, recor
   await recordState("student-absent", "marked absent");
   await pressButtons(page, "Back");
 
-  // Swapping two booklets queues their pages. A handler that never responds keeps them unsent.
-  await page.route(`${server.url}/sessions/*/students/*/pages`, () => {});
+  // Swapping the two booklets queues 19 pages. Requests after the first few are left pending.
+  let uploadCount = 0;
+  await page.route(`${server.url}/sessions/*/students/*/pages`, async (route) => {
+    if (++uploadCount <= COMPLETED_UPLOAD_COUNT) await route.continue();
+  });
   await openStudent(page, 3);
   await pressButtons(page, "More actions", "Move booklet to another student");
   await page.getByRole("searchbox").fill("aarav");
@@ -23,11 +28,11 @@ export const tourUploads: Tour = async ({ phone: { page }, server, school, recor
   await recordState("review-unsent", "Waiting to upload");
   await pressButtons(page, "Back", "Back", "Back");
   await openTab(page, "Uploads");
-  await recordState("uploads-sending", "Uploading");
+  await recordState("uploads-sending", "5 of 19 pages safe");
 
   await page.context().setOffline(true);
   await page.unrouteAll();
-  await recordState("uploads-offline", "Connect to send the rest.");
+  await recordState("uploads-offline", "Connect to finish.");
   await openTab(page, "Account");
   await pressButtons(page, "Sign out");
   await recordState("sign-out-warning", "not uploaded");
@@ -44,7 +49,7 @@ export const tourUploads: Tour = async ({ phone: { page }, server, school, recor
   await recordState("class-list-closed", "until the office reopens it");
   await pressButtons(page, "Back");
   await openTab(page, "Uploads");
-  await recordState("uploads-refused", "Failed 19");
+  await recordState("uploads-refused", "Failed 14");
 
   await sessionUpdate.set({ closedAt: null }).execute();
   await page.reload();
