@@ -11,7 +11,7 @@ const [{ exam: DEMO_EXAM }, { exam: OTHER_EXAM }] = DEMO_SESSIONS;
 const SCENE_SEED = 7;
 
 const SCENE_SETTINGS: Partial<Record<SampleKind, Partial<SceneSettings>>> = {
-  angled: { tilt: 30, rotation: 9 },
+  angled: { tilt: 30, tiltDirection: 0, rotation: 9 },
   blurred: { defocusMm: 0.7 },
   "empty-desk": { framing: "no-page" },
 };
