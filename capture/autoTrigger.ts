@@ -69,10 +69,7 @@ export class AutoTrigger {
       isNamedPageFiled(reading.marker, session) ||
       this.history.isRepeat(signature, sheet.studentId);
     if (isRepeat) {
-      return this.recordDecision(
-        { shouldShoot: false, hint: { kind: "captured", pageNo } },
-        seenAt,
-      );
+      return this.recordDecision({ shouldShoot: false, hint: { kind: "captured" } }, seenAt);
     }
 
     const defect = this.findDefect(sheet);

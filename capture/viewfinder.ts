@@ -78,7 +78,7 @@ export class Viewfinder {
   /** Invites the next page, once the shot of the one in view is safe. */
   confirmShot(): void {
     const { hint } = this.store.getState();
-    if (hint?.kind === "ready") this.showHint({ kind: "captured", pageNo: hint.pageNo });
+    if (hint?.kind === "ready") this.showHint({ kind: "captured" });
   }
 
   /** Reads a still that the shutter took. The caller owns the photo in the result. */

@@ -35,12 +35,26 @@ export function CameraHeader({
   const title = (
     <>
       <View className="max-w-full flex-row items-center">
-        <AppText role="heading" size="xl" font="bold" numberOfLines={1} className="shrink">
+        <AppText
+          role="heading"
+          size="xl"
+          font="bold"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.6}
+          className="shrink"
+        >
           {student.displayName}
         </AppText>
         {canChangeStudent && <Icon name="expand-more" color="accent-text" />}
       </View>
-      <AppText size="sm" color="muted" numberOfLines={1}>
+      <AppText
+        size="sm"
+        color="muted"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        minimumFontScale={0.6}
+      >
         {subtitle}
       </AppText>
     </>

@@ -32,8 +32,7 @@ export function CameraNotice({ notice, session, hasFiledShot, onOpenHandBack }: 
         <Notice
           tone="flagged"
           icon="find-in-page"
-          title={`${formatPageList(pageNos)} missing`}
-          message={`Look again in the booklet of ${student.displayName}.`}
+          title={`${formatPageList(pageNos)} missing for ${student.displayName}`}
         />
       );
     }

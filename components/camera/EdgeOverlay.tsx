@@ -1,16 +1,22 @@
 import { Canvas, Path } from "@shopify/react-native-skia";
 import { useEffect, useRef } from "react";
 import { View } from "react-native";
-import { Easing, useDerivedValue, useSharedValue, withTiming } from "react-native-reanimated";
+import { useDerivedValue, useSharedValue, withTiming } from "react-native-reanimated";
 
 import { alignCorners, getCornerShift } from "@/capture/outline";
 import { useTheme } from "@/contexts/ThemeContext";
 import type { ColorRole } from "@/theme/palette";
 import type { Quad } from "@/vision/types";
 
-const GLIDE = { duration: 160, easing: Easing.out(Easing.quad) };
+const GLIDE_DURATION_MS = 120;
 /** In points. A smaller movement is the detector's jitter, and is not drawn. */
-const MIN_MOVEMENT = 2;
+const MIN_MOVEMENT = 4;
+
+/** A delayed frame can predate its animation. Unclamped, that would fling the corners outward. */
+function easeOut(progress: number): number {
+  "worklet";
+  return 1 - (1 - Math.max(0, progress)) ** 2;
+}
 
 interface EdgeOverlayProps {
   width: number;
@@ -35,7 +41,11 @@ export function EdgeOverlay({ width, height, corners, color }: EdgeOverlayProps)
     drawnCorners.current = target;
     if (!target) return;
     const targetCoordinates = target.flatMap(({ x, y }) => [x, y]);
-    coordinates.set(previous ? withTiming(targetCoordinates, GLIDE) : targetCoordinates);
+    coordinates.set(
+      previous
+        ? withTiming(targetCoordinates, { duration: GLIDE_DURATION_MS, easing: easeOut })
+        : targetCoordinates,
+    );
   }, [coordinates, corners]);
 
   return (

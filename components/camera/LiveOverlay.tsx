@@ -42,7 +42,7 @@ export function LiveOverlay({ engine, width, height }: LiveOverlayProps) {
         color={description?.tone ?? "accent"}
       />
       {hint?.kind === "idle" && (
-        <View className="absolute inset-0 items-center justify-center bg-black/50">
+        <View className="absolute inset-0 items-center bg-black/50 pt-24">
           <Button label="Resume" icon="play-arrow" onPress={() => engine.loop.resume()} />
         </View>
       )}

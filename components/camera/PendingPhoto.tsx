@@ -1,13 +1,12 @@
 import { Image } from "expo-image";
 import { useCallback } from "react";
 import { View } from "react-native";
+import Svg, { Polygon } from "react-native-svg";
 
-import { mapQuad } from "@/capture/outline";
 import { useAccount } from "@/contexts/AccountContext";
+import { useTheme } from "@/contexts/ThemeContext";
 import { useAsyncValue } from "@/contexts/useAsyncValue";
 import type { PageKey } from "@/offline/types";
-
-import { EdgeOverlay } from "./EdgeOverlay";
 
 interface PendingPhotoProps {
   shot: PageKey;
@@ -17,6 +16,7 @@ interface PendingPhotoProps {
 
 /** Covers the preview with the photo that a banner asks about, which may be of an earlier sheet. */
 export function PendingPhoto({ shot: { id, sessionId }, width, height }: PendingPhotoProps) {
+  const { colors } = useTheme();
   const { images } = useAccount();
   const result = useAsyncValue(
     useCallback(() => images.loadSourcePhoto({ id, sessionId }), [id, images, sessionId]),
@@ -27,14 +27,25 @@ export function PendingPhoto({ shot: { id, sessionId }, width, height }: Pending
   const photo = result.value;
   const scale = Math.min(width / photo.width, height / photo.height);
   const size = { width: photo.width * scale, height: photo.height * scale };
-  const corners =
-    photo.corners && mapQuad(photo.corners, ({ x, y }) => ({ x: x * scale, y: y * scale }));
 
   return (
     <View className="absolute inset-0 items-center bg-black">
       <View style={size}>
         <Image source={photo.uri} alt="The photo that was taken" cachePolicy="none" style={size} />
-        <EdgeOverlay {...size} corners={corners} color="flagged" />
+        {photo.corners && (
+          <View aria-hidden className="absolute inset-0">
+            <Svg {...size} viewBox={`0 0 ${photo.width} ${photo.height}`}>
+              <Polygon
+                points={photo.corners.map(({ x, y }) => `${x},${y}`).join(" ")}
+                fill={colors.flagged}
+                fillOpacity={0.14}
+                stroke={colors.flagged}
+                strokeWidth={4 / scale}
+                strokeLinejoin="round"
+              />
+            </Svg>
+          </View>
+        )}
       </View>
     </View>
   );

@@ -13,11 +13,11 @@ export function describeHint(hint: Hint): { text: string; tone: HintTone } {
     case "move_closer":
       return { text: "Move closer", tone: "accent" };
     case "move_back":
-      return { text: "Move back to fit the page", tone: "accent" };
+      return { text: "Move back", tone: "accent" };
     case "more_light":
       return { text: "More light", tone: "accent" };
     case "move_hand":
-      return { text: "Move your hand off the writing", tone: "accent" };
+      return { text: "Move your hand", tone: "accent" };
     case "avoid_glare":
       return { text: "Tilt away from the glare", tone: "accent" };
     case "no_number":
@@ -29,7 +29,7 @@ export function describeHint(hint: Hint): { text: string; tone: HintTone } {
     case "ready":
       return { text: prefixPageNo(hint.pageNo, "Ready"), tone: "complete" };
     case "captured":
-      return { text: prefixPageNo(hint.pageNo, "Show the next one"), tone: "complete" };
+      return { text: "Show the next page", tone: "complete" };
     case "wrong_paper":
       return { text: `Wrong paper: ${hint.paperCode}`, tone: "flagged" };
     case "other_class":

@@ -124,13 +124,13 @@ function getPrintedPageNo({ facts }: PendingShot): number | undefined {
   return (facts.marker ?? facts.footer)?.pageNo;
 }
 
-/** Formats "Chloe Nguyen, page 4". */
+/** Formats "Page 4 of Chloe Nguyen". */
 function formatShotLabel({ shot, session }: WarningContext): string {
   const bookletId = shot.facts.marker?.bookletId;
   const owner = bookletId ? findBookletOwner(session.students, bookletId) : null;
   const name = getStudentName(session, owner?.id ?? shot.facts.studentId);
   const pageNo = getPrintedPageNo(shot);
-  return pageNo === undefined ? name : `${name}, page ${pageNo}`;
+  return `${pageNo === undefined ? "A page" : `Page ${pageNo}`} of ${name}`;
 }
 
 function formatPaperMismatch(warning: WarningOf<"wrong_paper">, { exam }: SessionView): string {
