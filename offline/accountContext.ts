@@ -1,7 +1,7 @@
 import { LOW_STORAGE_BYTES, RESERVED_STORAGE_BYTES } from "@/rules/retention";
 
 import { ApiError, type RequestContext } from "./api";
-import { ignoreError, type Mutex, startAbortableTimer } from "./async";
+import { ignoreError, type Mutex } from "./async";
 import type { DeviceStatusStore } from "./deviceStatus";
 import { AccountModel } from "./model/accountModel";
 import type { OfflinePorts } from "./ports";
@@ -37,6 +37,7 @@ export class AccountContext {
   readonly writeLock: Mutex;
   readonly repository: AccountRepository;
   readonly model: AccountModel;
+  private readonly timerCancellers = new Set<() => void>();
 
   constructor(
     readonly device: DeviceContext,
@@ -50,11 +51,23 @@ export class AccountContext {
     this.writeLock = device.writeLock;
     this.repository = new AccountRepository(device.database, ownerUserId);
     this.model = new AccountModel(device.ports.clock);
+    signal.addEventListener("abort", () => {
+      for (const cancelTimer of this.timerCancellers) cancelTimer();
+    });
   }
 
   /** Starts a timer that sign-out cancels. */
   startTimer(callback: () => void, delayMs: number): () => void {
-    return startAbortableTimer(this.ports.clock, this.signal, callback, delayMs);
+    if (this.signal.aborted) return () => {};
+    const cancelTimer = this.ports.clock.startTimer(() => {
+      this.timerCancellers.delete(cancelTimer);
+      callback();
+    }, delayMs);
+    this.timerCancellers.add(cancelTimer);
+    return () => {
+      this.timerCancellers.delete(cancelTimer);
+      cancelTimer();
+    };
   }
 
   /** Resolves after `delayMs`, or at sign-out if that comes first. */

@@ -24,6 +24,7 @@ export interface StudentProgress {
   /** Distinct page numbers, without extra sheets. */
   capturedCount: number;
   missingPageNos: number[];
+  /** Captures of one page count once. Each extra sheet counts by itself. */
   toCheckCount: number;
 }
 
@@ -79,6 +80,9 @@ export function deriveProgress(
   );
   const missingPageNos = listPageNos(pageCount).filter((pageNo) => !capturedPageNos.has(pageNo));
   const pagesSharingNumber = listPagesSharingNumber(pages);
+  const cellsToCheck = pages
+    .filter((page) => needsCheck(page, pagesSharingNumber))
+    .map((page) => (isExtraSheet(page) ? page.id : page.pageNo));
 
   let status: StudentStatus = "pending";
   if (isAbsent(pages, absenceMarks)) status = "absent";
@@ -89,7 +93,7 @@ export function deriveProgress(
     status,
     capturedCount: pageCount - missingPageNos.length,
     missingPageNos,
-    toCheckCount: pages.filter((page) => needsCheck(page, pagesSharingNumber)).length,
+    toCheckCount: new Set(cellsToCheck).size,
   };
 }
 

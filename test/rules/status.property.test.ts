@@ -75,3 +75,12 @@ test("an absence holds exactly if it knew of every page", () => {
     }),
   );
 });
+
+test("several captures of one page count as one to check", () => {
+  fc.assert(
+    fc.property(fc.uniqueArray(fc.uuid(), { minLength: 2 }), (ids) => {
+      const copies = ids.map((id) => ({ id, pageNo: 1, flags: [], isChecked: false }));
+      expect(deriveProgress(PAGE_COUNT, copies, []).toCheckCount).toBe(1);
+    }),
+  );
+});
