@@ -1,12 +1,15 @@
-import { ImageFormat, Skia } from "@shopify/react-native-skia";
+import { ImageFormat, Skia, type SkImage } from "@shopify/react-native-skia";
 import { ImageManipulator, type ImageRef, SaveFormat } from "expo-image-manipulator";
 
 import type { ImageCodec } from "@/vision/codec";
-import { decodeImage } from "@/vision/skia/images";
+import { runInScope } from "@/vision/skia/api";
+import { getImageSize, openEncodedImage, rasterizeImage, scaleImage } from "@/vision/skia/images";
 import type { Size } from "@/vision/types";
 
 /** For a JPEG that only carries pixels between Skia and the manipulator. PNG is much slower. */
 const TRANSFER_QUALITY = 0.98;
+/** The manipulator shrinks off the JavaScript thread. For a smaller image its files cost more. */
+const MIN_SHRINK_PIXEL_COUNT = 4_000_000;
 
 /** expo-image-manipulator reads and writes only URIs, so bytes pass through temporary files. */
 export interface CodecFiles {
@@ -44,12 +47,25 @@ export function createManipulatorCodec(files: CodecFiles): ImageCodec {
     }
   }
 
-  return {
-    minShrinkPixelCount: 4_000_000,
+  async function shrinkImage(bytes: Uint8Array, size: Size): Promise<SkImage> {
+    const shrunkBytes = await transcodeImage(bytes, TRANSFER_QUALITY, size);
+    return runInScope((track) => rasterizeImage(Skia, track(openEncodedImage(Skia, shrunkBytes))));
+  }
 
-    async decodePhoto(photo, size) {
-      if (size.width === photo.width) return decodeImage(Skia, photo.bytes);
-      return decodeImage(Skia, await transcodeImage(photo.bytes, TRANSFER_QUALITY, size));
+  return {
+    async openImage(bytes) {
+      const image = openEncodedImage(Skia, bytes);
+      const { width, height } = getImageSize(image);
+      return {
+        width,
+        height,
+        async decode(size) {
+          if (size.width === width && size.height === height) return rasterizeImage(Skia, image);
+          if (width * height < MIN_SHRINK_PIXEL_COUNT) return scaleImage(Skia, image, size);
+          return shrinkImage(bytes, size);
+        },
+        dispose: () => image.dispose(),
+      };
     },
 
     async encodeJpeg(image, quality) {

@@ -1,8 +1,8 @@
 import type { SkImage } from "@shopify/react-native-skia";
 
 import type { ImageCodec } from "./codec";
-import { inspectPhoto } from "./inspectPhoto";
 import { limitSize } from "./math";
+import { openValidImage } from "./openImage";
 import { resolveGeometry } from "./pageGeometry";
 import { createPageOverview } from "./pageOverview";
 import { loadPhotoImages, type PhotoImages } from "./photoImages";
@@ -89,13 +89,13 @@ function createPhoto(bytes: Uint8Array, images: PhotoImages, codec: ImageCodec):
 export function createPageReader(skia: SkiaApi, codec: ImageCodec): PageReader {
   return {
     async openPhoto(bytes) {
-      const images = await loadPhotoImages(skia, codec, inspectPhoto(skia, bytes));
+      const images = await loadPhotoImages(skia, await openValidImage(codec, bytes));
       return createPhoto(bytes, images, codec);
     },
 
     async rotatePage(jpeg, quarterTurns) {
-      const source = inspectPhoto(skia, jpeg);
-      const page = await codec.decodePhoto(source, source);
+      const source = await openValidImage(codec, jpeg);
+      const page = await source.decode(source).finally(() => source.dispose());
       const rotated = runInScope((track) => rotateImage(skia, track(page), quarterTurns));
       return encodePage(skia, codec, rotated);
     },

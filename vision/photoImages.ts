@@ -1,12 +1,11 @@
 import type { SkImage } from "@shopify/react-native-skia";
 
-import type { EncodedPhoto, ImageCodec } from "./codec";
+import type { EncodedImage } from "./codec";
+import { OUTLINE_DETAIL_LONG_SIDE } from "./edges/findPageOutline";
 import { limitSize } from "./math";
 import type { SkiaApi } from "./skia/api";
-import { scaleImage } from "./skia/images";
 import type { Size } from "./types";
 
-const REDUCED_LONG_SIDE = 800;
 /** Twice the stored page. A larger photo would only cost memory. */
 const FULL_LONG_SIDE = 4096;
 
@@ -22,17 +21,21 @@ export interface PhotoImages {
   dispose(): void;
 }
 
-export async function loadPhotoImages(
-  skia: SkiaApi,
-  codec: ImageCodec,
-  photo: EncodedPhoto,
-): Promise<PhotoImages> {
+/** Takes ownership of `source`. */
+export async function loadPhotoImages(skia: SkiaApi, source: EncodedImage): Promise<PhotoImages> {
+  let reduced: SkImage;
+  try {
+    reduced = await source.decode(limitSize(source, OUTLINE_DETAIL_LONG_SIDE));
+  } catch (error) {
+    source.dispose();
+    throw error;
+  }
+
   let full: SkImage | undefined;
   let fullPromise: Promise<SkImage> | undefined;
-
   async function decodeFull() {
     try {
-      full = await codec.decodePhoto(photo, limitSize(photo, FULL_LONG_SIDE));
+      full = await source.decode(limitSize(source, FULL_LONG_SIDE));
       return full;
     } catch (error) {
       // A full disk can fail the codec, so the next call tries again.
@@ -40,22 +43,16 @@ export async function loadPhotoImages(
       throw error;
     }
   }
-  const loadFull = () => (fullPromise ??= decodeFull());
-
-  const reducedSize = limitSize(photo, REDUCED_LONG_SIDE);
-  const reduced =
-    photo.width * photo.height < codec.minShrinkPixelCount
-      ? scaleImage(skia, await loadFull(), reducedSize)
-      : await codec.decodePhoto(photo, reducedSize);
 
   return {
     skia,
-    photoSize: { width: photo.width, height: photo.height },
+    photoSize: { width: source.width, height: source.height },
     reduced,
-    loadFull,
+    loadFull: () => (fullPromise ??= decodeFull()),
     dispose() {
-      reduced.dispose();
       full?.dispose();
+      reduced.dispose();
+      source.dispose();
     },
   };
 }

@@ -5,30 +5,37 @@ import { ALPHA_OPAQUE, COLOR_RGBA_8888, type SkiaApi } from "@/vision/skia/api";
 import { getImageSize, readPixels } from "@/vision/skia/images";
 import { type Size, UnreadablePhotoError } from "@/vision/types";
 
-async function decodePixels(bytes: Uint8Array, { width, height }: Size): Promise<Uint8Array> {
-  try {
-    return await sharp(bytes, { autoOrient: true, failOn: "error" })
-      .resize(width, height, { fit: "fill", kernel: "linear" })
-      .toColourspace("srgb")
-      .ensureAlpha()
-      .raw()
-      .toBuffer();
-  } catch (error) {
-    throw new UnreadablePhotoError("corrupt", `The image could not be decoded: ${String(error)}`);
-  }
+function throwCorruptError(cause: Error): never {
+  throw new UnreadablePhotoError("corrupt", `The image could not be decoded: ${cause.message}`);
+}
+
+async function decodeImage(skia: SkiaApi, bytes: Uint8Array, { width, height }: Size) {
+  const pixels = await sharp(bytes, { autoOrient: true, failOn: "error" })
+    .resize(width, height, { fit: "fill", kernel: "linear" })
+    .toColourspace("srgb")
+    .ensureAlpha()
+    .raw()
+    .toBuffer()
+    .catch(throwCorruptError);
+  const info = { width, height, colorType: COLOR_RGBA_8888, alphaType: ALPHA_OPAQUE };
+  const image = skia.Image.MakeImage(info, skia.Data.fromBytes(pixels), width * 4);
+  if (!image) throw new Error(`Could not allocate a ${width}×${height} image`);
+  return image;
 }
 
 /** Replaces expo-image-manipulator, which cannot run in Node. */
 export function createSharpCodec(skia: SkiaApi): ImageCodec {
   return {
-    minShrinkPixelCount: 0,
-
-    async decodePhoto({ bytes }, { width, height }) {
-      const pixels = await decodePixels(bytes, { width, height });
-      const info = { width, height, colorType: COLOR_RGBA_8888, alphaType: ALPHA_OPAQUE };
-      const image = skia.Image.MakeImage(info, skia.Data.fromBytes(pixels), width * 4);
-      if (!image) throw new Error(`Could not allocate a ${width}×${height} image`);
-      return image;
+    async openImage(bytes) {
+      // The page reader applies its own pixel limit, with its own error.
+      const metadata = await sharp(bytes, { limitInputPixels: false })
+        .metadata()
+        .catch(throwCorruptError);
+      return {
+        ...metadata.autoOrient,
+        decode: (size) => decodeImage(skia, bytes, size),
+        dispose() {},
+      };
     },
 
     async encodeJpeg(image, quality) {

@@ -30,8 +30,8 @@ export function readPixels(source: SkImage | SkCanvas, { width, height }: Size):
   return { data, width, height };
 }
 
-/** Parses the header only. Skia would decode the pixels again for every draw. */
-function openEncodedImage(skia: SkiaApi, bytes: Uint8Array): SkImage {
+/** On a phone this parses only the header, and Skia may decode the pixels again for every draw. */
+export function openEncodedImage(skia: SkiaApi, bytes: Uint8Array): SkImage {
   // Native Data.fromBytes reads the whole ArrayBuffer, whatever the view's offset and length.
   const wholeBuffer = bytes.length === bytes.buffer.byteLength ? bytes : new Uint8Array(bytes);
   const image = runInScope((track) =>
@@ -43,13 +43,9 @@ function openEncodedImage(skia: SkiaApi, bytes: Uint8Array): SkImage {
   return image;
 }
 
-export function readEncodedSize(skia: SkiaApi, bytes: Uint8Array): Size {
-  return runInScope((track) => getImageSize(track(openEncodedImage(skia, bytes))));
-}
-
-/** Decodes `bytes` into an upright raster image. */
-export function decodeImage(skia: SkiaApi, bytes: Uint8Array): SkImage {
-  return runInScope((track) => rotateImage(skia, track(openEncodedImage(skia, bytes)), 0));
+/** Copies `image` into memory, so that it is not decoded again. */
+export function rasterizeImage(skia: SkiaApi, image: SkImage): SkImage {
+  return rotateImage(skia, image, 0);
 }
 
 export function rotateImage(skia: SkiaApi, image: SkImage, quarterTurns: number): SkImage {

@@ -1,6 +1,4 @@
-import type { EncodedPhoto } from "./codec";
-import type { SkiaApi } from "./skia/api";
-import { readEncodedSize } from "./skia/images";
+import type { EncodedImage, ImageCodec } from "./codec";
 import { UnreadablePhotoError } from "./types";
 
 /** Above a 64 MP sensor. The camera screen asks for 12 MP at most. */
@@ -28,18 +26,20 @@ function isTruncatedJpeg(bytes: Uint8Array): boolean {
   return offset <= scanOffset;
 }
 
-/** Validates `bytes` without decoding any pixels. Throws `UnreadablePhotoError`. */
-export function inspectPhoto(skia: SkiaApi, bytes: Uint8Array): EncodedPhoto {
+/** Rejects with `UnreadablePhotoError` if `bytes` is empty, corrupt or too large. */
+export async function openValidImage(codec: ImageCodec, bytes: Uint8Array): Promise<EncodedImage> {
   if (bytes.length === 0) throw new UnreadablePhotoError("empty", "The image has 0 bytes");
   if (isTruncatedJpeg(bytes)) {
     throw new UnreadablePhotoError("corrupt", `The JPEG is truncated after ${bytes.length} bytes`);
   }
-  const { width, height } = readEncodedSize(skia, bytes);
+  const image = await codec.openImage(bytes);
+  const { width, height } = image;
   if (width * height > MAX_PIXEL_COUNT) {
+    image.dispose();
     throw new UnreadablePhotoError(
       "too_large",
       `The image is ${width}×${height}, above the limit of ${MAX_PIXEL_COUNT / 1e6} megapixels`,
     );
   }
-  return { bytes, width, height };
+  return image;
 }
