@@ -2,7 +2,8 @@ import { randomBytes } from "node:crypto";
 
 import { AwsClient } from "aws4fetch";
 
-import { createS3Storage, type S3Settings } from "@/server/storage/s3Storage";
+import type { S3Settings } from "@/server/storage/s3Client";
+import { createS3Storage } from "@/server/storage/s3Storage";
 
 /** An S3-compatible server on which tests may create buckets: `http://KEY:SECRET@HOST:PORT`. */
 export const TEST_S3_URL = process.env.TEST_S3_URL || null;

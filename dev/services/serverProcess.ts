@@ -3,8 +3,16 @@ import { once } from "node:events";
 import path from "node:path";
 import { createInterface } from "node:readline";
 
+import packageJson from "@/package.json";
+
 const ROOT_DIRECTORY = path.join(__dirname, "../..");
 export const BUNDLE_DIRECTORY = path.join(ROOT_DIRECTORY, "server/dist");
+
+/** The Node arguments of `npm start`, without the one that loads a developer's .env file. */
+const START_ARGUMENTS = packageJson.scripts.start
+  .split(" ")
+  .slice(1)
+  .filter((argument) => !argument.startsWith("--env-file"));
 
 /** What a TLS-terminating proxy adds. `buildEnvironment` declares loopback as that proxy. */
 export const PROXY_HEADERS = { "x-forwarded-proto": "https" };
@@ -44,9 +52,10 @@ export interface ServerProcess {
 /** Starts a bundled Fastify server in a child process and waits until it logs its address. */
 export async function spawnServer(
   environment: Record<string, string>,
-  scriptPath = path.join(BUNDLE_DIRECTORY, "main.js"),
+  nodeArguments = START_ARGUMENTS,
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, [scriptPath], {
+  const child = spawn(process.execPath, nodeArguments, {
+    cwd: ROOT_DIRECTORY,
     env: { NODE_ENV: "production", ...environment },
     stdio: ["ignore", "pipe", "inherit"],
   });
@@ -59,7 +68,10 @@ export async function spawnServer(
       const address = /Server listening at ([\w:/.]+)/.exec(line)?.[1];
       if (address) resolve(address);
     });
-    exitCode.then((code) => reject(new Error(`${scriptPath} exited with code ${code}`)), reject);
+    exitCode.then(
+      (code) => reject(new Error(`${nodeArguments.at(-1)} exited with code ${code}`)),
+      reject,
+    );
   });
 
   return {

@@ -1,9 +1,10 @@
 import type { FastifyRequest } from "fastify";
 
+import { batchQuery } from "@/server/db/batchQuery";
 import type { Database } from "@/server/db/tables";
 import { RefusalError } from "@/server/http/errors";
 
-import { type Account, findAccountByToken } from "./tokens";
+import { type Account, findAccountsByTokens } from "./tokens";
 
 declare module "fastify" {
   interface FastifyRequest {
@@ -17,13 +18,20 @@ export function getBearerToken(request: FastifyRequest): string {
   return token;
 }
 
-export async function authenticateTeacher(db: Database, request: FastifyRequest): Promise<void> {
-  const account = await findAccountByToken(db, getBearerToken(request), "app");
-  if (!account) throw new RefusalError("unauthenticated");
-  request.teacher = account;
+/** Returns an `onRequest` hook that requires a teacher's bearer token. */
+export function createTeacherAuthenticator(db: Database) {
+  const findAccount = batchQuery((tokens: readonly string[]) =>
+    findAccountsByTokens(db, tokens, "app"),
+  );
+
+  return async function authenticateTeacher(request: FastifyRequest): Promise<void> {
+    const account = await findAccount(getBearerToken(request));
+    if (!account) throw new RefusalError("unauthenticated");
+    request.teacher = account;
+  };
 }
 
-/** Fails closed on a route that `authenticateTeacher` does not guard. */
+/** Fails closed on a route that the authenticator does not guard. */
 export function getTeacher(request: FastifyRequest): Account {
   if (!request.teacher) throw new RefusalError("unauthenticated");
   return request.teacher;

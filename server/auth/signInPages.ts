@@ -81,7 +81,7 @@ export function renderCodePage(
     "Enter your code",
     ["Check your e-mail.", "Enter your code."],
     html`<p class="muted">
-        We sent it to <strong>${email}</strong>. It works for ${CODE_LIFETIME_MINUTES} minutes.
+        It works for ${CODE_LIFETIME_MINUTES} minutes. We sent it to<br /><strong>${email}</strong>
       </p>
       <form method="post" action="${form.codeUrl}">
         ${sharedFields}

@@ -4,7 +4,7 @@ import { credentialsSchema, grantExchangeSchema } from "@/contract/auth";
 import { emptyResponseSchema, REFUSAL_RESPONSES } from "@/server/http/openApi";
 import type { ServerPorts } from "@/server/ports";
 
-import { authenticateTeacher, getBearerToken } from "./authenticateTeacher";
+import { createTeacherAuthenticator, getBearerToken } from "./authenticateTeacher";
 import { exchangeGrant } from "./grants";
 import { revokeToken } from "./tokens";
 
@@ -30,7 +30,7 @@ export const tokenRoutes: FastifyPluginAsyncZod<{ ports: ServerPorts }> = async 
   app.delete(
     "/auth/session",
     {
-      onRequest: (request) => authenticateTeacher(db, request),
+      onRequest: createTeacherAuthenticator(db),
       schema: {
         summary: "Revoke the bearer token",
         response: { 204: emptyResponseSchema, ...REFUSAL_RESPONSES },

@@ -47,17 +47,31 @@ export async function issueToken(
   return token;
 }
 
-export function findAccountByToken(
+/** Returns the account of each token, in order: undefined for a token that is not valid. */
+export async function findAccountsByTokens(
+  db: Database,
+  tokens: readonly string[],
+  audience: Audience,
+): Promise<(Account | undefined)[]> {
+  const tokenHashes = tokens.map(hashSecret);
+  const rows = await selectAccounts(db, audience)
+    .innerJoin("tokens", "tokens.userId", "users.id")
+    .select("tokens.tokenHash")
+    .where("tokens.tokenHash", "in", tokenHashes)
+    .where("tokens.audience", "=", audience)
+    .where("tokens.expiresAt", ">", DATABASE_NOW)
+    .execute();
+  const accounts = new Map(rows.map(({ tokenHash, ...account }) => [tokenHash, account]));
+  return tokenHashes.map((tokenHash) => accounts.get(tokenHash));
+}
+
+export async function findAccountByToken(
   db: Database,
   token: string,
   audience: Audience,
 ): Promise<Account | undefined> {
-  return selectAccounts(db, audience)
-    .innerJoin("tokens", "tokens.userId", "users.id")
-    .where("tokens.tokenHash", "=", hashSecret(token))
-    .where("tokens.audience", "=", audience)
-    .where("tokens.expiresAt", ">", DATABASE_NOW)
-    .executeTakeFirst();
+  const [account] = await findAccountsByTokens(db, [token], audience);
+  return account;
 }
 
 export async function revokeToken(db: Database, token: string): Promise<void> {

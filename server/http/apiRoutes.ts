@@ -2,7 +2,7 @@ import cors from "@fastify/cors";
 import swagger from "@fastify/swagger";
 import type { FastifyPluginAsync } from "fastify";
 
-import { authenticateTeacher } from "@/server/auth/authenticateTeacher";
+import { createTeacherAuthenticator } from "@/server/auth/authenticateTeacher";
 import { tokenRoutes } from "@/server/auth/tokenRoutes";
 import { markRoutes } from "@/server/pages/markRoutes";
 import { pageRoutes } from "@/server/pages/pageRoutes";
@@ -14,7 +14,7 @@ import { healthRoutes } from "./healthRoutes";
 import { OPENAPI_OPTIONS } from "./openApi";
 
 const teacherRoutes: FastifyPluginAsync<{ ports: ServerPorts }> = async (app, { ports }) => {
-  app.addHook("onRequest", (request) => authenticateTeacher(ports.db, request));
+  app.addHook("onRequest", createTeacherAuthenticator(ports.db));
   await app.register(sessionRoutes, { ports });
   await app.register(uploadRoutes, { ports });
   await app.register(pageRoutes, { ports });

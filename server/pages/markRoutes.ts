@@ -7,7 +7,7 @@ import { RefusalError } from "@/server/http/errors";
 import { REFUSAL_RESPONSES } from "@/server/http/openApi";
 import type { ServerPorts } from "@/server/ports";
 import {
-  authorizeSession,
+  createSessionAuthorizer,
   sessionParamsSchema,
   studentParamsSchema,
 } from "@/server/sessions/sessionAccess";
@@ -16,6 +16,7 @@ import { isAbsenceMarkSaved, isPageMarkSaved, saveAbsenceMark, savePageMark } fr
 
 export const markRoutes: FastifyPluginAsyncZod<{ ports: ServerPorts }> = async (app, { ports }) => {
   const { db } = ports;
+  const authorizeSession = createSessionAuthorizer(db);
   // HTTP clients on phones give an empty PUT a default content type, which would be refused.
   app.addContentTypeParser("*", { parseAs: "buffer" }, async () => undefined);
 
@@ -31,7 +32,7 @@ export const markRoutes: FastifyPluginAsyncZod<{ ports: ServerPorts }> = async (
     async (request) => {
       const { userId } = getTeacher(request);
       const { sessionId, captureId, mark } = request.params;
-      const { writeRefusal } = await authorizeSession(db, userId, { sessionId });
+      const { writeRefusal } = await authorizeSession(userId, { sessionId });
 
       const pageMark = { sessionId, captureId, mark, markedBy: userId };
       if (writeRefusal === null) await savePageMark(db, pageMark);
@@ -53,7 +54,7 @@ export const markRoutes: FastifyPluginAsyncZod<{ ports: ServerPorts }> = async (
     async (request) => {
       const { userId } = getTeacher(request);
       const { sessionId, studentId, markId } = request.params;
-      const { writeRefusal } = await authorizeSession(db, userId, { sessionId, studentId });
+      const { writeRefusal } = await authorizeSession(userId, { sessionId, studentId });
 
       const absenceMark = { ...request.body, id: markId, sessionId, studentId, markedBy: userId };
       if (writeRefusal === null) await saveAbsenceMark(db, absenceMark);

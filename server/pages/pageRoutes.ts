@@ -7,7 +7,7 @@ import { RefusalError } from "@/server/http/errors";
 import { REFUSAL_RESPONSES } from "@/server/http/openApi";
 import type { ServerPorts } from "@/server/ports";
 import {
-  authorizeSession,
+  createSessionAuthorizer,
   sessionParamsSchema,
   studentParamsSchema,
 } from "@/server/sessions/sessionAccess";
@@ -18,6 +18,7 @@ import { createThumbnail } from "./thumbnail";
 
 export const pageRoutes: FastifyPluginAsyncZod<{ ports: ServerPorts }> = async (app, { ports }) => {
   const { db, storage } = ports;
+  const authorizeSession = createSessionAuthorizer(db);
 
   app.get(
     "/sessions/:sessionId/students/:studentId/pages",
@@ -30,7 +31,7 @@ export const pageRoutes: FastifyPluginAsyncZod<{ ports: ServerPorts }> = async (
     },
     async (request) => {
       const { sessionId, studentId } = request.params;
-      await authorizeSession(db, getTeacher(request).userId, { sessionId, studentId });
+      await authorizeSession(getTeacher(request).userId, { sessionId, studentId });
 
       const pages = (await listSessionCaptures(db, sessionId))
         .filter((capture) => capture.studentId === studentId)
@@ -57,7 +58,7 @@ export const pageRoutes: FastifyPluginAsyncZod<{ ports: ServerPorts }> = async (
     },
     async (request, reply) => {
       const { sessionId, captureId } = request.params;
-      await authorizeSession(db, getTeacher(request).userId, { sessionId });
+      await authorizeSession(getTeacher(request).userId, { sessionId });
 
       const capture = await db
         .selectFrom("captures")

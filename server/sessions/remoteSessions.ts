@@ -1,6 +1,7 @@
 import type { PageMark } from "@/contract/pages";
 import type { RemoteSession } from "@/contract/sessions";
 import { deriveProgress } from "@/rules/status";
+import { groupBy } from "@/server/collections";
 import type { Database } from "@/server/db/tables";
 import { REMOTE_PAGE_COLUMNS, toRemotePage } from "@/server/pages/remotePage";
 import { type CaptureRow, deriveCaptureSets } from "@/server/pages/sessionCaptures";
@@ -16,8 +17,8 @@ function buildRemoteSession(
 ): RemoteSession {
   const { inactiveIds, checkedIds } = deriveCaptureSets(captures, marks);
   const activeCaptures = captures.filter(({ id }) => !inactiveIds.has(id));
-  const capturesByStudent = groupBy(activeCaptures, "studentId");
-  const absenceMarksByStudent = groupBy(roster.absenceMarks, "studentId");
+  const capturesByStudent = groupBy(activeCaptures, ({ studentId }) => studentId);
+  const absenceMarksByStudent = groupBy(roster.absenceMarks, ({ studentId }) => studentId);
 
   const students = roster.students.map((student) => {
     const pages = (capturesByStudent.get(student.id) ?? []).map((capture) =>
@@ -46,16 +47,6 @@ function buildRemoteSession(
   };
 }
 
-function groupBy<Row, Key extends keyof Row>(rows: readonly Row[], key: Key): Map<Row[Key], Row[]> {
-  const groups = new Map<Row[Key], Row[]>();
-  for (const row of rows) {
-    const group = groups.get(row[key]);
-    if (group) group.push(row);
-    else groups.set(row[key], [row]);
-  }
-  return groups;
-}
-
 /** Adds pages and statuses to `rosters` with two queries, however many sessions there are. */
 export async function loadRemoteSessions(
   db: Database,
@@ -78,8 +69,8 @@ export async function loadRemoteSessions(
     .where("sessionId", "in", sessionIds)
     .execute();
 
-  const capturesBySession = groupBy(captures, "sessionId");
-  const marksBySession = groupBy(marks, "sessionId");
+  const capturesBySession = groupBy(captures, ({ sessionId }) => sessionId);
+  const marksBySession = groupBy(marks, ({ sessionId }) => sessionId);
   return rosters.map((roster) =>
     buildRemoteSession(
       roster,

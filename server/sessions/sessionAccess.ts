@@ -2,6 +2,7 @@ import { sql } from "kysely";
 import { z } from "zod";
 
 import type { RefusalCode } from "@/contract/refusals";
+import { batchQuery } from "@/server/db/batchQuery";
 import type { Database } from "@/server/db/tables";
 import { RefusalError } from "@/server/http/errors";
 
@@ -13,13 +14,13 @@ export const studentParamsSchema = sessionParamsSchema.extend({ studentId: idSch
 export const IS_ARCHIVED = sql<boolean>`(coalesce(sessions.archived_at, classes.archived_at, exams.archived_at) is not null)`;
 
 /** Every query of the API reaches sessions through this join. */
-export function selectAssignedSessions(db: Database, userId: string) {
+export function selectAssignedSessions(db: Database, userIds: readonly string[]) {
   return db
     .selectFrom("sessionTeachers")
     .innerJoin("sessions", "sessions.id", "sessionTeachers.sessionId")
     .innerJoin("classes", "classes.id", "sessions.classId")
     .innerJoin("exams", "exams.id", "sessions.examId")
-    .where("sessionTeachers.userId", "=", userId);
+    .where("sessionTeachers.userId", "in", userIds);
 }
 
 export interface SessionAccess {
@@ -28,36 +29,57 @@ export interface SessionAccess {
   writeRefusal: RefusalCode | null;
 }
 
-/**
- * Throws unless the session is assigned to `userId` and `studentId`, if given, belongs to its
- * class. An unknown session gets the same refusal as another teacher's.
- */
-export async function authorizeSession(
-  db: Database,
-  userId: string,
-  { sessionId, studentId }: { sessionId: string; studentId?: string },
-): Promise<SessionAccess> {
-  const row = await selectAssignedSessions(db, userId)
+interface AccessRequest {
+  userId: string;
+  sessionId: string;
+  studentId?: string;
+}
+
+/** Returns the assigned session and its student for each request, in order, where they exist. */
+async function findTargets(db: Database, requests: readonly AccessRequest[]) {
+  const userIds = requests.map(({ userId }) => userId);
+  const sessionIds = requests.map(({ sessionId }) => sessionId);
+  const studentIds = requests.map(({ studentId }) => studentId ?? null);
+  const rows = await selectAssignedSessions(db, userIds)
     .leftJoin("students", (join) =>
-      join
-        .onRef("students.classId", "=", "sessions.classId")
-        .on("students.id", "=", studentId ?? null),
+      join.onRef("students.classId", "=", "sessions.classId").on("students.id", "in", studentIds),
     )
-    .where("sessions.id", "=", sessionId)
+    .where("sessions.id", "in", sessionIds)
     .select([
+      "sessionTeachers.userId",
+      "sessionTeachers.sessionId",
       "exams.pageCount",
       "sessions.closedAt",
       IS_ARCHIVED.as("isArchived"),
       "students.id as studentId",
       "students.archivedAt as studentArchivedAt",
     ])
-    .executeTakeFirst();
-  if (!row) throw new RefusalError("session_not_assigned");
-  if (studentId !== undefined && row.studentId === null)
-    throw new RefusalError("student_not_in_class");
+    .execute();
 
-  let writeRefusal: RefusalCode | null = null;
-  if (row.closedAt !== null || row.isArchived) writeRefusal = "session_closed";
-  else if (row.studentArchivedAt !== null) writeRefusal = "student_not_in_class";
-  return { pageCount: row.pageCount, writeRefusal };
+  return requests.map(({ userId, sessionId, studentId }) => {
+    const ownRows = rows.filter((row) => row.userId === userId && row.sessionId === sessionId);
+    return { session: ownRows.at(0), student: ownRows.find((row) => row.studentId === studentId) };
+  });
+}
+
+export function createSessionAuthorizer(db: Database) {
+  const findTarget = batchQuery((requests: readonly AccessRequest[]) => findTargets(db, requests));
+
+  /**
+   * Throws unless the session is assigned to `userId` and `studentId`, if given, belongs to its
+   * class. An unknown session gets the same refusal as another teacher's.
+   */
+  return async function authorizeSession(
+    userId: string,
+    { sessionId, studentId }: Omit<AccessRequest, "userId">,
+  ): Promise<SessionAccess> {
+    const { session, student } = await findTarget({ userId, sessionId, studentId });
+    if (!session) throw new RefusalError("session_not_assigned");
+    if (studentId !== undefined && !student) throw new RefusalError("student_not_in_class");
+
+    let writeRefusal: RefusalCode | null = null;
+    if (session.closedAt !== null || session.isArchived) writeRefusal = "session_closed";
+    else if (student?.studentArchivedAt) writeRefusal = "student_not_in_class";
+    return { pageCount: session.pageCount, writeRefusal };
+  };
 }

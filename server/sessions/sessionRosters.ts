@@ -9,7 +9,7 @@ import { IS_ARCHIVED, selectAssignedSessions } from "./sessionAccess";
 
 /** One query for everything about a teacher's sessions except their pages, which it only counts. */
 function querySessionRosters(db: Database, userId: string, sessionId?: string) {
-  let query = selectAssignedSessions(db, userId).where(IS_ARCHIVED, "is", false);
+  let query = selectAssignedSessions(db, [userId]).where(IS_ARCHIVED, "is", false);
   if (sessionId !== undefined) query = query.where("sessions.id", "=", sessionId);
 
   return query

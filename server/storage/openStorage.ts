@@ -1,6 +1,7 @@
 import { openDiskStorage } from "./diskStorage";
 import type { MediaStorage } from "./mediaStorage";
-import { createS3Storage, type S3Settings } from "./s3Storage";
+import type { S3Settings } from "./s3Client";
+import { createS3Storage } from "./s3Storage";
 
 export type StorageSettings = { directory: string } | S3Settings;
 

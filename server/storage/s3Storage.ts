@@ -3,26 +3,12 @@ import { type FileHandle, open, unlink } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
-import { AwsClient } from "aws4fetch";
 import { XMLParser } from "fast-xml-parser";
 import { z } from "zod";
 
 import { assertValidKey, type MediaStorage, MissingObjectError } from "./mediaStorage";
+import { createS3Client, type S3Response, type S3Settings } from "./s3Client";
 import { throwStorageUnavailable, writeSource } from "./writeSource";
-
-export interface S3Settings {
-  /** The bucket's address, in path style or virtual-hosted style. */
-  url: string;
-  region: string;
-  accessKeyId: string;
-  secretAccessKey: string;
-  timeoutMs?: number;
-}
-
-interface S3Response {
-  status: number;
-  body: Buffer;
-}
 
 const xmlParser = new XMLParser({ parseTagValue: false, isArray: (tag) => tag === "Contents" });
 const errorSchema = z.object({ Error: z.object({ Code: z.string() }) });
@@ -54,29 +40,13 @@ async function openSpoolFile(): Promise<FileHandle> {
   return file;
 }
 
-export function createS3Storage({
-  url,
-  timeoutMs = 15_000,
-  ...credentials
-}: S3Settings): MediaStorage {
-  const bucketUrl = url.replace(/\/+$/, "");
-  const client = new AwsClient({ ...credentials, service: "s3", retries: 0 });
+export function createS3Storage(settings: S3Settings): MediaStorage {
+  const bucketUrl = settings.url.replace(/\/+$/, "");
+  const sendRequest = createS3Client(settings);
 
   function getObjectUrl(key: string): string {
     assertValidKey(key);
     return `${bucketUrl}/${key}`;
-  }
-
-  async function sendRequest(requestUrl: string, init: RequestInit = {}): Promise<S3Response> {
-    try {
-      const response = await client.fetch(requestUrl, {
-        ...init,
-        signal: AbortSignal.timeout(timeoutMs),
-      });
-      return { status: response.status, body: Buffer.from(await response.arrayBuffer()) };
-    } catch (error) {
-      throwStorageUnavailable(error);
-    }
   }
 
   return {
@@ -92,27 +62,15 @@ export function createS3Storage({
           byteCount += chunk.length;
         });
 
-        const headers = {
-          "content-length": String(byteCount),
-          "x-amz-content-sha256": hash.digest("hex"),
-        };
-        const body = spoolFile.createReadStream({ start: 0, autoClose: false });
-        // The DOM typings lack Node's support for a stream as the body.
-        const init = {
-          method: "PUT",
-          headers,
-          body,
-          duplex: "half",
-          redirect: "error",
-        } as unknown as RequestInit;
-        assertSuccess(await sendRequest(objectUrl, init));
+        const body = { file: spoolFile, byteCount, sha256: hash.digest("hex") };
+        assertSuccess(await sendRequest("PUT", objectUrl, body));
       } finally {
         await spoolFile.close();
       }
     },
 
     async read(key) {
-      const response = await sendRequest(getObjectUrl(key));
+      const response = await sendRequest("GET", getObjectUrl(key));
       if (response.status === 404 && getErrorCode(response) === "NoSuchKey")
         throw new MissingObjectError(key);
       assertSuccess(response);
@@ -120,13 +78,13 @@ export function createS3Storage({
     },
 
     async delete(key) {
-      assertSuccess(await sendRequest(getObjectUrl(key), { method: "DELETE" }));
+      assertSuccess(await sendRequest("DELETE", getObjectUrl(key)));
     },
 
     async *list() {
       const query = new URLSearchParams({ "list-type": "2" });
       while (true) {
-        const response = await sendRequest(`${bucketUrl}?${query}`);
+        const response = await sendRequest("GET", `${bucketUrl}?${query}`);
         assertSuccess(response);
         const listing = listingSchema.parse(xmlParser.parse(response.body)).ListBucketResult;
         yield* listing.Contents.map(({ Key, LastModified }) => ({
@@ -139,7 +97,7 @@ export function createS3Storage({
     },
 
     async checkHealth() {
-      assertSuccess(await sendRequest(bucketUrl, { method: "HEAD" }));
+      assertSuccess(await sendRequest("HEAD", bucketUrl));
     },
 
     // An interrupted PUT creates no object.

@@ -1,8 +1,11 @@
 import { createHash } from "node:crypto";
 
 import type { PageUpload, Receipt } from "@/contract/pages";
+import { batchQuery } from "@/server/db/batchQuery";
 import type { Database } from "@/server/db/tables";
 import { RefusalError } from "@/server/http/errors";
+import type { ServerPorts } from "@/server/ports";
+import { UnknownOutcomeError } from "@/server/unavailableError";
 
 import type { ReceivedUpload } from "./receiveUpload";
 
@@ -11,6 +14,12 @@ export interface UploadTarget {
   sessionId: string;
   studentId: string;
   capturedBy: string;
+}
+
+/** An upload whose image is already durable at `storageKey`. */
+interface StoredUpload extends ReceivedUpload {
+  target: UploadTarget;
+  storageKey: string;
 }
 
 /** A version 8 UUID from the upload's identity, so that the primary key settles parallel repeats. */
@@ -24,32 +33,39 @@ function deriveCaptureId(
   return hex.replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, "$1-$2-8$3-8$4-$5");
 }
 
-/** Returns the new capture's receipt, or null if a capture with its id exists. */
-export async function insertCapture(
+function buildCaptureRow({ target, fields, image, storageKey }: StoredUpload) {
+  return {
+    id: fields.captureId ?? deriveCaptureId(target, fields),
+    ...target,
+    ...image,
+    storageKey,
+    pageNo: fields.pageNo,
+    paperCodeRead: fields.paperCodeRead,
+    bookletId: fields.bookletId ?? null,
+    flags: [...new Set(fields.flags)],
+    supersedes: fields.supersedes ?? [],
+    capturedAt: new Date(fields.capturedAt ?? Date.now()),
+  };
+}
+
+/** Returns a receipt for each upload, in order: null where a capture with its id exists. */
+async function insertCaptures(
   db: Database,
-  target: UploadTarget,
-  { fields, image }: ReceivedUpload,
-  storageKey: string,
-): Promise<Receipt | null> {
-  const id = fields.captureId ?? deriveCaptureId(target, fields);
+  uploads: readonly StoredUpload[],
+): Promise<(Receipt | null)[]> {
+  const rows = uploads.map(buildCaptureRow);
   const inserted = await db
     .insertInto("captures")
-    .values({
-      id,
-      ...target,
-      ...image,
-      storageKey,
-      pageNo: fields.pageNo,
-      paperCodeRead: fields.paperCodeRead,
-      bookletId: fields.bookletId ?? null,
-      flags: [...new Set(fields.flags)],
-      supersedes: fields.supersedes ?? [],
-      capturedAt: fields.capturedAt === undefined ? new Date() : new Date(fields.capturedAt),
-    })
+    // In id order, so that two batches that repeat the same captures cannot deadlock.
+    .values(rows.toSorted((a, b) => a.id.localeCompare(b.id)))
     .onConflict((conflict) => conflict.column("id").doNothing())
-    .returning("id")
-    .executeTakeFirst();
-  return inserted ? { captureId: id, remoteKey: storageKey, sha256: image.sha256 } : null;
+    .returning("storageKey")
+    .execute();
+
+  const insertedKeys = new Set(inserted.map(({ storageKey }) => storageKey));
+  return rows.map(({ id, storageKey, sha256 }) =>
+    insertedKeys.has(storageKey) ? { captureId: id, remoteKey: storageKey, sha256 } : null,
+  );
 }
 
 /**
@@ -74,4 +90,28 @@ export async function findReceipt(
   if (!stored) return null;
   if (!stored.isSamePage) throw new RefusalError("capture_conflict");
   return { captureId: captureId ?? stored.id, remoteKey: stored.storageKey, sha256 };
+}
+
+export function createUploadCommitter({ db, storage }: ServerPorts) {
+  const insertCapture = batchQuery((uploads: readonly StoredUpload[]) =>
+    insertCaptures(db, uploads),
+  );
+
+  /** Records the upload as a capture, or deletes its object if no row refers to it. */
+  return async function commitUpload(upload: StoredUpload): Promise<Receipt> {
+    const { target, fields, storageKey } = upload;
+    let receipt: Receipt | null = null;
+    try {
+      if (fields.captureId === undefined) receipt = await findReceipt(db, target, fields);
+      receipt ??= (await insertCapture(upload)) ?? (await findReceipt(db, target, fields));
+      if (!receipt) throw new RefusalError("capture_conflict");
+    } catch (error) {
+      // The insert may have committed although its response was lost.
+      if (!(error instanceof UnknownOutcomeError)) await storage.delete(storageKey);
+      throw error;
+    }
+
+    if (receipt.remoteKey !== storageKey) await storage.delete(storageKey);
+    return receipt;
+  };
 }

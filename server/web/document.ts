@@ -1,22 +1,27 @@
 import type { FastifyReply } from "fastify";
 
+import { MARK_PATHS, MARK_VIEW_BOX_SIZE } from "@/theme/mark";
+import { PALETTES } from "@/theme/palette";
+
 import { type Html, html, type HtmlValue } from "./html";
 import { STYLESHEET_URL } from "./stylesheet";
 
 export const ICON_PATH = "/assets/icon.svg";
-export const LOGO_PATH_DATA =
-  "M12 2.5 21 9.5 12 16.5 3 9.5ZM4.7 13.2 12 18.9 19.3 13.2 21 14.5 12 21.5 3 14.5Z";
 
+/** Also valid as a standalone file. In a page, the stylesheet overrides the fill. */
 export function renderLogo(size: number): Html {
   return html`<svg
+    xmlns="http://www.w3.org/2000/svg"
     class="logo"
     width="${size}"
     height="${size}"
-    viewBox="0 0 24 24"
+    viewBox="0 0 ${MARK_VIEW_BOX_SIZE} ${MARK_VIEW_BOX_SIZE}"
+    fill="${PALETTES.light.accent}"
+    fill-rule="evenodd"
     role="img"
     aria-label="Sheaf"
   >
-    <path d="${LOGO_PATH_DATA}" />
+    ${MARK_PATHS.map(({ d, opacity }) => html`<path d="${d}" opacity="${opacity}" />`)}
   </svg>`;
 }
 

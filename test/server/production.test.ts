@@ -30,6 +30,7 @@ import {
   type TeacherClient,
 } from "@/test/support/apiClient";
 import { startPartialUpload } from "@/test/support/partialUpload";
+import { openSignIn } from "@/test/support/signInForms";
 
 const POLL_OPTIONS = { timeout: 20_000 };
 let services: TestServer;
@@ -90,6 +91,21 @@ describe("npm start", () => {
       });
       expect(body.code).toBe("unauthenticated");
     }
+  });
+
+  it("completes a sign-in whose requests alternate between two instances", async () => {
+    const instances = await Promise.all([startInstance(), startInstance()]);
+    let requestCount = 0;
+    const loadBalancer = {
+      mailbox: services.mailbox,
+      get url() {
+        return instances[requestCount++ % instances.length].url;
+      },
+    };
+
+    const tab = openSignIn(loadBalancer, { headers: PROXY_HEADERS });
+    const { grant } = await tab.proveEmail(client.teacher.email);
+    expect((await tab.exchangeGrant(grant)).body.user.id).toBe(client.teacher.id);
   });
 
   it("serves only TLS when given certificate files", async () => {
