@@ -31,7 +31,7 @@ export function PendingShotsNotice({ shots }: { shots: PendingShot[] }) {
       tone="flagged"
       icon="help"
       title={title}
-      message={`${session.className} · saved, not yet filed`}
+      message={`Saved for ${session.className}`}
       onPress={() =>
         navigation.navigate("Camera", { sessionId: session.id, studentId: shot.facts.studentId })
       }

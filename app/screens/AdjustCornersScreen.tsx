@@ -17,7 +17,7 @@ import type { SourcePhoto } from "@/offline/views";
 import { getFrameCorners, isValidCrop, moveCorner } from "@/utils/cropCorners";
 import type { Quad } from "@/vision/types";
 
-const INVALID_CROP_TEXT = "The corners must outline the page.";
+const INVALID_CROP_TEXT = "That is not a page outline.";
 
 export function AdjustCornersScreen({ navigation, route }: RootScreenProps<"AdjustCorners">) {
   const { sessionId, studentId, pageNo, pageId } = route.params;
@@ -68,7 +68,7 @@ function CropForm({ photo, onSave }: { photo: SourcePhoto; onSave(corners: Quad)
         }
       />
       <AppText size="sm" color={isValid ? "muted" : "failed-text"} className="px-5 text-center">
-        {isValid ? "Drag each dot to a corner of the sheet." : INVALID_CROP_TEXT}
+        {isValid ? "Drag each dot to a corner." : INVALID_CROP_TEXT}
       </AppText>
       <View className="flex-row gap-2 px-5 pb-4 pt-3">
         <Button

@@ -32,8 +32,7 @@ export function Menu({ title, subtitle, items, onClose }: MenuProps) {
         {visibleItems.map((item) => (
           <Touchable
             key={item.label}
-            aria-label={item.label}
-            accessibilityHint={item.description}
+
             className="min-h-14 flex-row items-center gap-4 rounded-xl bg-card px-4 py-2.5"
             onPress={() => onClose(item)}
           >

@@ -26,7 +26,7 @@ export const SessionCard = memo(function SessionCard({
 
   return (
     <Touchable
-      aria-label={[className, exam.title, state.text, `${progressText} done`].join(", ")}
+      testID={`session-card-${session.id}`}
       className="gap-2 rounded-xl bg-card p-5"
       onPress={() => navigation.navigate("ClassList", { sessionId: session.id })}
     >

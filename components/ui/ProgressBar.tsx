@@ -13,7 +13,6 @@ export function ProgressBar({ fraction, accessibilityLabel, tone = "accent" }: P
   const percentage = Math.round(fraction * 100);
   return (
     <View
-      accessible
       role="progressbar"
       aria-label={accessibilityLabel}
       aria-valuemin={0}

@@ -8,6 +8,7 @@ import { ProgressBar } from "@/components/ui/ProgressBar";
 import { useAccountState } from "@/contexts/AccountContext";
 import { useCurrentTime } from "@/contexts/useCurrentTime";
 import type { JobView } from "@/offline/views";
+import { formatPercentage } from "@/utils/format";
 import { describeJobs, describeNextStep } from "@/utils/uploadText";
 
 import { RetryButton } from "./RetryButton";
@@ -45,13 +46,16 @@ function JobProgress({ job }: { job: JobView }) {
   const fraction = useAccountState((state) => state.uploadProgress[job.id] ?? 0);
   const label = describeJobs([job]);
   return (
-    <View className="flex-row items-center gap-3 pr-1">
+    <View accessible className="flex-row items-center gap-3 pr-1">
       <AppText size="sm" color="muted" className="min-w-14 shrink">
         {label}
       </AppText>
       <View className="flex-1">
         <ProgressBar fraction={fraction} accessibilityLabel={`${job.studentName}, ${label}`} />
       </View>
+      <AppText size="sm" color="muted" className="min-w-10 text-right">
+        {formatPercentage(fraction, 1)}
+      </AppText>
     </View>
   );
 }

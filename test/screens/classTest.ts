@@ -1,4 +1,4 @@
-import { inject, test } from "vitest";
+import { expect, inject, test } from "vitest";
 
 import { createPageSeeder, type PageSeeder } from "@/dev/fixtures/pageSeeder";
 import { startServerForApp } from "@/dev/harness/appServer";
@@ -72,7 +72,7 @@ export const classTest = test.extend<{ app: SignedInApp; classroom: Classroom }>
     { scope: "file" },
   ],
 
-  async classroom({ app, expect }, runTest) {
+  async classroom({ app }, runTest) {
     const { server, phone, teacher } = app;
     await server.db.deleteFrom("sessionTeachers").execute();
     const session = await server.createSession({

@@ -18,7 +18,7 @@ export const tourUploads: Tour = async ({ phone: { page }, server, school, recor
     if (++uploadCount <= COMPLETED_UPLOAD_COUNT) await route.continue();
   });
   await openStudent(page, 3);
-  await pressButtons(page, "More actions", "Move booklet to another student");
+  await pressButtons(page, "More actions", /^Move booklet/);
   await page.getByRole("searchbox").fill("aarav");
   await page.keyboard.press("Enter");
   await recordState("swap-booklets", "already has");
