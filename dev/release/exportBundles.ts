@@ -1,5 +1,5 @@
 import { readFile } from "node:fs/promises";
-import { SourceMap } from "node:module";
+import { SourceMap, type SourceMapping } from "node:module";
 import path from "node:path";
 
 import { runExpo } from "@/dev/start/expoCli";
@@ -7,6 +7,7 @@ import { runExpo } from "@/dev/start/expoCli";
 import type { BundleModule } from "./bundleChecks";
 
 export const PLATFORMS = ["ios", "android"] as const;
+const GENERATED_SOURCE = "(generated code)";
 export const RELEASE_ENVIRONMENT = { EXPO_PUBLIC_SERVER_URL: "https://sheaf.example" };
 
 /** Exports the release entry for both platforms, as JavaScript so that it can be inspected. */
@@ -27,12 +28,12 @@ export async function readBundleModules(
   const bundlePath = path.join(outputDirectory, metadata.fileMetadata[platform].bundle);
   const sourceMap = new SourceMap(JSON.parse(await readFile(`${bundlePath}.map`, "utf8")));
 
-  // Metro's minifier writes each module on a line of its own.
-  const lines = (await readFile(bundlePath, "utf8")).split("\n");
   const codeBySource = new Map(sourceMap.payload.sources.map((source) => [source, ""]));
+  const lines = (await readFile(bundlePath, "utf8")).split("\n");
   lines.forEach((line, lineIndex) => {
-    const entry = sourceMap.findEntry(lineIndex, line.length);
-    const source = "originalSource" in entry ? entry.originalSource : "node_modules/metro/prelude";
+    // No line holds more than one module. Its start and end are Metro's unmapped wrapper.
+    const entry: Partial<SourceMapping> = sourceMap.findEntry(lineIndex, line.length / 2);
+    const source = entry.originalSource ?? GENERATED_SOURCE;
     codeBySource.set(source, (codeBySource.get(source) ?? "") + line);
   });
   return [...codeBySource].map(([source, code]) => ({ path: source.replace(/^\//, ""), code }));
