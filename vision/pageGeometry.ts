@@ -28,6 +28,14 @@ export function createFrameGeometry({ width, height }: Size): Required<PageGeome
   return resolveGeometry({ corners, aspectRatio: width / height }, { width, height });
 }
 
+export function isConvexClockwise(corners: Quad): boolean {
+  return corners.every((a, index) => {
+    const b = corners[(index + 1) % 4];
+    const c = corners[(index + 2) % 4];
+    return (b.x - a.x) * (c.y - b.y) - (b.y - a.y) * (c.x - b.x) > 0;
+  });
+}
+
 /** Fills in the defaults of `geometry`. */
 export function resolveGeometry(geometry: PageGeometry, photoSize: Size): Required<PageGeometry> {
   const { corners } = geometry;

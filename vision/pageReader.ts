@@ -3,7 +3,7 @@ import type { SkImage } from "@shopify/react-native-skia";
 import type { ImageCodec } from "./codec";
 import { limitSize } from "./math";
 import { openValidImage } from "./openImage";
-import { resolveGeometry } from "./pageGeometry";
+import { isConvexClockwise, resolveGeometry } from "./pageGeometry";
 import { createPageOverview } from "./pageOverview";
 import { loadPhotoImages, type PhotoImages } from "./photoImages";
 import { readPage, readPreview } from "./readPage";
@@ -16,19 +16,20 @@ import type { EncodedPage, GrayImage, PageGeometry, PageReader, Photo } from "./
 const JPEG_QUALITY = 0.8;
 const THUMBNAIL_LONG_SIDE = 400;
 
+async function encodeThumbnail(skia: SkiaApi, codec: ImageCodec, page: SkImage) {
+  const thumbnail = scaleImage(skia, page, limitSize(getImageSize(page), THUMBNAIL_LONG_SIDE));
+  return codec.encodeJpeg(thumbnail, JPEG_QUALITY).finally(() => thumbnail.dispose());
+}
+
 /** Takes ownership of `page`. */
 async function encodePage(skia: SkiaApi, codec: ImageCodec, page: SkImage): Promise<EncodedPage> {
-  let thumbnailImage: SkImage | undefined;
   try {
-    const size = getImageSize(page);
-    thumbnailImage = scaleImage(skia, page, limitSize(size, THUMBNAIL_LONG_SIDE));
     const [jpeg, thumbnail] = await Promise.all([
       codec.encodeJpeg(page, JPEG_QUALITY),
-      codec.encodeJpeg(thumbnailImage, JPEG_QUALITY),
+      encodeThumbnail(skia, codec, page),
     ]);
-    return { jpeg, thumbnail, ...size };
+    return { jpeg, thumbnail, ...getImageSize(page) };
   } finally {
-    thumbnailImage?.dispose();
     page.dispose();
   }
 }
@@ -49,6 +50,11 @@ function readOverview(images: PhotoImages, geometry: PageGeometry): GrayImage {
 }
 
 async function renderPage(images: PhotoImages, codec: ImageCodec, geometry: PageGeometry) {
+  if (!isConvexClockwise(geometry.corners)) {
+    throw new RangeError(
+      `corners must be convex and clockwise: ${JSON.stringify(geometry.corners)}`,
+    );
+  }
   const { skia, photoSize } = images;
   const full = await images.loadFull();
   const page = await renderCleanPage(skia, full, photoSize, createOverview(images, geometry));

@@ -4,7 +4,7 @@ import { CELL_SIZE, getSquareRegion, type PageOverview } from "@/vision/pageOver
 import type { PageSampler } from "@/vision/skia/sampler";
 import type { GrayImage, Point } from "@/vision/types";
 
-import { measureSharpness } from "./sharpness";
+import { DIRECTIONS, measureSharpness } from "./sharpness";
 
 const PATCH_SIZE = { width: 48, height: 48 };
 const PATCH_PIXELS_PER_MM = 4;
@@ -16,7 +16,7 @@ const BORDER_CELL_COUNT = 5;
 /** Of 255: the difference in coverage between neighbouring cells that indicates writing. */
 const MIN_INK_DETAIL = 8;
 /** Reached at a defocus of about 0.3 mm (Gaussian sigma), or a shake of about 1.5 mm. */
-const MIN_SHARPNESS = 0.305;
+const MIN_SHARPNESS = 0.31;
 
 /** Returns the cells with the most detail, at most one for each zone. */
 function findWritingCells({ data, width, height }: GrayImage): Point[] {
@@ -54,10 +54,14 @@ export function detectBlur(
 ): boolean {
   const { geometry, ink } = overview;
   const radius = PATCH_SIZE.width / 2 / getPatchResolution(overview, hasOutline) / CELL_SIZE;
-  const measurements = findWritingCells(ink).flatMap((center) => {
-    const patch = samplePage(geometry, getSquareRegion(overview, center, radius), PATCH_SIZE);
-    return measureSharpness(patch) ?? [];
+  const patches = findWritingCells(ink).map((center) =>
+    measureSharpness(samplePage(geometry, getSquareRegion(overview, center, radius), PATCH_SIZE)),
+  );
+  const minBlurredCount = Math.max(2, patches.length / 3);
+  // Camera shake blurs only along its own direction.
+  return DIRECTIONS.some((_, direction) => {
+    const measurements = patches.flatMap((patch) => patch[direction] ?? []);
+    const blurredCount = measurements.filter((sharpness) => sharpness < MIN_SHARPNESS).length;
+    return blurredCount >= minBlurredCount && blurredCount > measurements.length / 2;
   });
-  const blurredCount = measurements.filter((sharpness) => sharpness < MIN_SHARPNESS).length;
-  return blurredCount >= 2 && blurredCount > measurements.length / 2;
 }

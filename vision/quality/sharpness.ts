@@ -1,5 +1,12 @@
 import { getBytePercentile } from "@/vision/math";
-import type { RgbaImage } from "@/vision/types";
+import type { Point, RgbaImage } from "@/vision/types";
+
+export const DIRECTIONS: Point[] = [
+  { x: 1, y: 0 },
+  { x: 1, y: 1 },
+  { x: 0, y: 1 },
+  { x: -1, y: 1 },
+];
 
 /** The distance in pixels over which an edge's contrast is measured. */
 const EDGE_SPAN = 6;
@@ -90,24 +97,19 @@ function measureSteepness({ data }: RgbaImage, scan: DirectionScan, noise: numbe
 }
 
 /**
- * The share of an edge's contrast that falls within one pixel, from 1 / `EDGE_SPAN` to 1. It is the
- * same for pencil and for ink. Camera shake blurs only along its own direction, so the worst of
- * four directions counts. Returns null if the square `patch` holds no strokes.
+ * For each of `DIRECTIONS`, the share of an edge's contrast that falls within one pixel: from
+ * 1 / `EDGE_SPAN` to 1, and the same for pencil as for ink. It is null for a direction that crosses
+ * no stroke. `patch` must be square.
  */
-export function measureSharpness(patch: RgbaImage): number | null {
-  const scans = [
-    scanDirection(patch, 1, 0),
-    scanDirection(patch, 1, 1),
-    scanDirection(patch, 0, 1),
-    scanDirection(patch, -1, 1),
-  ];
+export function measureSharpness(patch: RgbaImage): (number | null)[] {
+  const scans = DIRECTIONS.map(({ x, y }) => scanDirection(patch, x, y));
   const noise = estimateNoise(patch);
   const patchContrast = Math.max(1, ...scans.flatMap(({ maxRise, maxFall }) => [maxRise, maxFall]));
   const minContrast = Math.max(MIN_DIRECTION_CONTRAST * patchContrast, MIN_SIGNAL * noise);
   // A stroke has both a falling and a rising edge. A shadow's soft boundary has only one.
-  const strokeScans = scans.filter(
-    ({ maxRise, maxFall }) => Math.min(maxRise, maxFall) >= minContrast,
+  return scans.map((scan) =>
+    Math.min(scan.maxRise, scan.maxFall) >= minContrast
+      ? measureSteepness(patch, scan, noise)
+      : null,
   );
-  if (strokeScans.length === 0) return null;
-  return Math.min(...strokeScans.map((scan) => measureSteepness(patch, scan, noise)));
 }
