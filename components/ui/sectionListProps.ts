@@ -3,4 +3,6 @@ export const SECTION_LIST_PROPS = {
   contentContainerStyle: { flexGrow: 1, paddingHorizontal: 20, paddingBottom: 20 },
   stickySectionHeadersEnabled: false,
   windowSize: 5,
+  // Lets a keyboard scroll a list whose rows hold no controls.
+  tabIndex: 0 as const,
 };

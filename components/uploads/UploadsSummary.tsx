@@ -1,7 +1,10 @@
+import { useIsFocused } from "@react-navigation/native";
+
 import { AppText } from "@/components/ui/AppText";
 import { SummaryCard } from "@/components/ui/SummaryCard";
 import { TONES } from "@/components/ui/tones";
 import { useAccountState } from "@/contexts/AccountContext";
+import { useAnnouncement } from "@/contexts/useAnnouncement";
 import type { QueueView } from "@/offline/views";
 import { formatCount, formatPercentage } from "@/utils/format";
 import { countUnsentItems } from "@/utils/uploadGroups";
@@ -13,6 +16,7 @@ export function UploadsSummary({ queue }: { queue: QueueView }) {
   const { sentCount, totalCount, noun } = measureQueueProgress(queue);
   const isFinished = countUnsentItems(queue) === 0;
   const answer = describeQueue(queue, isOnline, pendingShotCount);
+  useAnnouncement(useIsFocused() ? answer.text : null);
 
   return (
     <SummaryCard

@@ -84,6 +84,8 @@ export const classTest = test.extend<{ app: SignedInApp; classroom: Classroom }>
     await runTest(createClassroom(app, session));
     await phone.page.context().setOffline(false);
     await returnToSessions(phone);
+    // The tab's name has no count once the queue is empty, so no job leaks into the next test.
+    await phone.page.getByRole("tab", { name: "Uploads", exact: true }).waitFor();
     expect(phone.pageErrors.splice(0)).toEqual([]);
   },
 });

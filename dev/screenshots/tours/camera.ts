@@ -5,8 +5,19 @@ import {
   openStudent,
   signIn,
 } from "@/dev/harness/teacherActions";
+import { toSharp } from "@/dev/scenes/image";
+import { renderSheet } from "@/dev/scenes/sheet";
 import { pressButtons, type Tour } from "@/dev/screenshots/tour";
 import { renderSamplePhoto } from "@/dev/start/samplePhoto";
+
+function renderFrameFillingPhoto(): Promise<Buffer> {
+  const sheet = renderSheet({ seed: 1, marker: "MTH7B2|10|12" });
+  return toSharp(sheet)
+    .resize(1500, 2000, { fit: "fill" })
+    .modulate({ brightness: 0.85 })
+    .jpeg()
+    .toBuffer();
+}
 
 const tourWarnings: Tour = async ({ phone, recordState }) => {
   const { page } = phone;
@@ -49,6 +60,9 @@ export const tourCamera: Tour = async (context) => {
   await pressButtons(page, "Back", "Back");
 
   await tourWarnings(context);
+
+  await capturePhoto(phone, await renderFrameFillingPhoto());
+  await recordState("student-edges-not-found", "tap to set the corners");
 
   await page.context().clearPermissions();
   await pressButtons(page, "Capture");
