@@ -10,7 +10,7 @@ import type { SheetSignature } from "./sheetSignature";
 const QUALITY_RETRY_MS = 4000;
 const FRAMING_RETRY_MS = 1500;
 /** A sheet can be swapped between two stills, so one that was passed over is read again. */
-const RECHECK_INTERVAL_MS = 1500;
+const RECHECK_INTERVAL_MS = 2000;
 /** One still can miss the page because of a shake or a passing hand. */
 const MIN_EMPTY_STILL_COUNT = 2;
 

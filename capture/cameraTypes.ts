@@ -8,9 +8,12 @@ export interface LiveCode {
   corners: Point[];
 }
 
+/** A `draft` is cheaper to take. It is good enough to find edges on, and is never stored. */
+export type StillQuality = "draft" | "full";
+
 export interface StillSource {
   /** Resolves to a JPEG oriented like the preview. Calls must not overlap: iOS rejects them. */
-  takeStill(): Promise<Uint8Array>;
+  takeStill(quality: StillQuality): Promise<Uint8Array>;
 }
 
 /** The monotonic times between which a still was exposed. */

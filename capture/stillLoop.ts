@@ -6,11 +6,13 @@ import { CameraError, sleep, type Still, takeStill } from "./stills";
 import type { Viewfinder } from "./viewfinder";
 
 /** Pauses between silent stills. They leave the JavaScript thread free for touches and saves. */
-const HANDS_FREE_INTERVAL_MS = 30;
+const HANDS_FREE_INTERVAL_MS = 80;
 const ONE_SHOT_INTERVAL_MS = 350;
 const RETRY_INTERVAL_MS = 100;
-/** No page is turned this quickly, and another still would delay the save and its haptic. */
-const AFTER_SHOT_INTERVAL_MS = 250;
+/** No page is turned this quickly, so the time goes to rendering the one just shot. */
+const AFTER_SHOT_INTERVAL_MS = 300;
+/** Stills would delay a save and its haptic, so they overlap only with one slower than this. */
+const MAX_SAVE_WAIT_MS = 400;
 export const IDLE_TIMEOUT_MS = 45_000;
 /** How long a press of the shutter waits for a camera that is starting. */
 const SHUTTER_TIMEOUT_MS = 8000;
@@ -130,7 +132,7 @@ export class StillLoop {
     while (this.closeCount === closeCount && this.clock.getMonotonicTime() < deadline) {
       if (this.source) {
         try {
-          return await takeStill(this.source, this.clock);
+          return await takeStill(this.source, "full", this.clock);
         } catch (error) {
           cause = error;
         }
@@ -146,7 +148,7 @@ export class StillLoop {
 
     const context = this.sink.getContext();
     try {
-      const still = await takeStill(source, this.clock);
+      const still = await takeStill(source, this.viewfinder.chooseQuality(context), this.clock);
       if (this.presses.length > 0) return 0;
 
       const shot = await this.viewfinder.readSilentStill(still, context);
@@ -154,10 +156,12 @@ export class StillLoop {
       if (shot && this.presses.length > 0) {
         shot.photo.dispose();
       } else if (shot) {
-        void this.saveInBackground(shot);
+        await Promise.race([this.saveAutoShot(shot), sleep(this.clock, MAX_SAVE_WAIT_MS)]);
         return AFTER_SHOT_INTERVAL_MS;
       }
-      return context.isHandsFree ? HANDS_FREE_INTERVAL_MS : ONE_SHOT_INTERVAL_MS;
+      // A slow phone rests for longer, so that analysis never takes more than two thirds of its time.
+      const restMs = (this.lastSuccessAt - still.receivedAt) / 2;
+      return Math.max(restMs, context.isHandsFree ? HANDS_FREE_INTERVAL_MS : ONE_SHOT_INTERVAL_MS);
     } catch (error) {
       const now = this.clock.getMonotonicTime();
       if (context.isHandsFree && this.source && now - this.lastSuccessAt >= FAILURE_TIMEOUT_MS) {
@@ -168,7 +172,7 @@ export class StillLoop {
     }
   }
 
-  private async saveInBackground(shot: ReadShot): Promise<void> {
+  private async saveAutoShot(shot: ReadShot): Promise<void> {
     this.unsavedShotCount++;
     await this.sink.submitShot(shot);
     this.unsavedShotCount--;

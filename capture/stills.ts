@@ -1,6 +1,6 @@
 import type { PageReading, Photo } from "@/vision/types";
 
-import type { CaptureClock, StillInterval, StillSource } from "./cameraTypes";
+import type { CaptureClock, StillInterval, StillQuality, StillSource } from "./cameraTypes";
 import { type LiveMarkerLog, MAX_READ_AGE_MS } from "./liveMarkers";
 import { toOutline } from "./outline";
 
@@ -10,6 +10,7 @@ const LIVE_READ_POLL_MS = 50;
 
 export interface Still extends StillInterval {
   jpeg: Uint8Array;
+  quality: StillQuality;
 }
 
 export class CameraError extends Error {
@@ -21,7 +22,11 @@ export function sleep(clock: CaptureClock, delayMs: number): Promise<void> {
 }
 
 /** Rejects with a CameraError if `source` fails or does not answer within the timeout. */
-export function takeStill(source: StillSource, clock: CaptureClock): Promise<Still> {
+export function takeStill(
+  source: StillSource,
+  quality: StillQuality,
+  clock: CaptureClock,
+): Promise<Still> {
   const requestedAt = clock.getMonotonicTime();
   return new Promise((resolve, reject) => {
     const cancelTimeout = clock.startTimer(
@@ -29,8 +34,8 @@ export function takeStill(source: StillSource, clock: CaptureClock): Promise<Sti
       STILL_TIMEOUT_MS,
     );
     source
-      .takeStill()
-      .then((jpeg) => resolve({ jpeg, requestedAt, receivedAt: clock.getMonotonicTime() }))
+      .takeStill(quality)
+      .then((jpeg) => resolve({ jpeg, quality, requestedAt, receivedAt: clock.getMonotonicTime() }))
       .catch((cause: unknown) => reject(new CameraError("takeStill failed", { cause })))
       .finally(cancelTimeout);
   });

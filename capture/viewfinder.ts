@@ -5,7 +5,7 @@ import type { VerdictSession } from "@/rules/verdictTypes";
 import type { PageReader, Photo, Quad } from "@/vision/types";
 
 import { AutoTrigger } from "./autoTrigger";
-import type { CaptureClock, LiveCode, StillInterval } from "./cameraTypes";
+import type { CaptureClock, LiveCode, StillInterval, StillQuality } from "./cameraTypes";
 import { getFramingHint, getMarkerWarning, type Hint } from "./hints";
 import { followMarker, LiveMarkerLog, type MarkerRead } from "./liveMarkers";
 import { containsPoint, FULL_FRAME, toOutline } from "./outline";
@@ -46,6 +46,8 @@ export class Viewfinder {
   private previousFrame: PreviewFrame | null = null;
   /** The latest outline and the marker on it, which the overlay follows until the next still. */
   private anchor: { outline: Quad; read: MarkerRead } | null = null;
+  /** The latest draft showed a sheet that hands-free has yet to decide on. */
+  private hasCandidate = false;
   private latestMarkerText: string | null = null;
   private latestWarning: Hint | null = null;
 
@@ -73,6 +75,17 @@ export class Viewfinder {
     const { outline } = this.store.getState();
     const warning = outline && containsPoint(outline, read.center) && this.findWarning(read);
     if (warning) this.showHint(warning);
+  }
+
+  /** Returns the quality that the next silent still needs. */
+  chooseQuality(context: ShotContext): StillQuality {
+    const now = this.options.clock.getMonotonicTime();
+    const interval = { requestedAt: now, receivedAt: now };
+    const region = this.store.getState().outline ?? FULL_FRAME;
+    const hasNewSteadyMarker =
+      this.liveMarkers.hasHeldStill(region, interval) &&
+      this.liveMarkers.findNearestRead(region, interval)?.text !== this.latestMarkerText;
+    return context.isHandsFree && (this.hasCandidate || hasNewSteadyMarker) ? "full" : "draft";
   }
 
   /** Invites the next page, once the shot of the one in view is safe. */
@@ -110,7 +123,7 @@ export class Viewfinder {
 
   private async inspectPhoto(
     photo: Photo,
-    still: StillInterval,
+    still: Still,
     context: ShotContext,
   ): Promise<ReadShot | null> {
     const { frame, corners, brightness, isOccluded } = await photo.readPreview();
@@ -120,7 +133,11 @@ export class Viewfinder {
 
     const session = this.options.getSession();
     const isArmed = context.isHandsFree && context.intent.kind === "page";
-    if (!session || !isArmed || !hasSheet || !isSteady || isOccluded) {
+    const isDecided = this.trigger.hasRecentDecision(still.requestedAt);
+    const isCandidate = isArmed && hasSheet && !isOccluded;
+    this.hasCandidate = isCandidate && !isDecided && still.quality === "draft";
+
+    if (!session || !isCandidate || !isSteady) {
       const pageNo = liveRead?.marker.pageNo ?? null;
       const steadinessHint: Hint = { kind: isSteady ? "ready" : "hold_still", pageNo };
       this.showHint(
@@ -130,7 +147,7 @@ export class Viewfinder {
       );
       return null;
     }
-    if (this.trigger.hasRecentDecision(still.requestedAt)) return null;
+    if (isDecided || still.quality === "draft") return null;
 
     const reading = await readStill(photo, still, this.liveMarkers, this.options.clock);
     const signature = await readSheetSignature(photo, reading);
@@ -140,7 +157,7 @@ export class Viewfinder {
         signature,
         framingHint: getFramingHint(outline, brightness),
         studentId: context.studentId,
-        seenAt: still.requestedAt,
+        seenAt: this.options.clock.getMonotonicTime(),
       },
       session,
     );

@@ -1,7 +1,14 @@
-import { Camera, CameraView, type BarcodeScanningResult, type BarcodeSettings } from "expo-camera";
+import {
+  Camera,
+  CameraView,
+  type BarcodeScanningResult,
+  type BarcodeSettings,
+  type CameraPictureOptions,
+} from "expo-camera";
 import { useRef } from "react";
 import { Platform } from "react-native";
 
+import type { StillQuality } from "@/capture/cameraTypes";
 import type { CameraPort, CameraPreviewProps } from "@/contexts/cameraPort";
 
 import { mapAndroidCodePoint, mapIosCodePoint, type CodePointMapper } from "./codePoints";
@@ -22,7 +29,13 @@ const IS_ANDROID = Platform.OS === "android";
  * is missing. iOS accepts only its preset names, and its default preset is already 4:3.
  */
 const PICTURE_SIZE = IS_ANDROID ? "3264x2448" : undefined;
-const JPEG_QUALITY = 0.9;
+/** Android ignores these with `skipProcessing`, and hands over the sensor's own JPEG. */
+const PICTURE_OPTIONS: Record<StillQuality, CameraPictureOptions> = {
+  draft: { quality: 0.5, scale: 0.4 },
+  full: { quality: 0.9 },
+};
+/** Both platforms report a ready camera before its exposure has settled. */
+const WARM_UP_MS = 300;
 const SCANNER_SETTINGS: BarcodeSettings = { barcodeTypes: ["qr"] };
 
 export function createExpoCamera(
@@ -33,11 +46,13 @@ export function createExpoCamera(
     const { width, height, isTorchOn, onReady, onCodeRead, onStartError } = props;
     const cameraRef = useRef<CameraView>(null);
     const quarterTurnsRef = useRef<QuarterTurns>(0);
+    const warmUpRef = useRef<Promise<void>>(null);
 
-    async function takeStill(): Promise<Uint8Array> {
+    async function takeStill(quality: StillQuality): Promise<Uint8Array> {
+      await warmUpRef.current;
       const picture = await cameraRef.current?.takePictureAsync({
         imageType: "jpg",
-        quality: JPEG_QUALITY,
+        ...PICTURE_OPTIONS[quality],
         skipProcessing: true,
         shutterSound: false,
       });
@@ -50,6 +65,11 @@ export function createExpoCamera(
       } finally {
         await stillFiles.deleteStill(picture.uri);
       }
+    }
+
+    function reportReady() {
+      warmUpRef.current = new Promise((resolve) => setTimeout(resolve, WARM_UP_MS));
+      onReady({ takeStill });
     }
 
     function reportCode({ data, cornerPoints }: BarcodeScanningResult) {
@@ -67,7 +87,7 @@ export function createExpoCamera(
         pictureSize={PICTURE_SIZE}
         barcodeScannerSettings={SCANNER_SETTINGS}
         onBarcodeScanned={reportCode}
-        onCameraReady={() => onReady({ takeStill })}
+        onCameraReady={reportReady}
         onMountError={onStartError}
       />
     );

@@ -98,7 +98,7 @@ describe("re-arming", () => {
     const rig = await startCaptureRig({ pageCount: 1 });
     for (const writer of ["ann", "ben", "cai"]) {
       rig.workflow.selectStudent(writer);
-      await rig.showView(createView(ONLY_PAGE, { writer }), 2500);
+      await rig.showView(createView(ONLY_PAGE, { writer }), 3500);
     }
 
     expect(rig.listSlots()).toEqual(["ann 1", "ben 1", "cai 1"]);
@@ -181,10 +181,10 @@ describe("idling", () => {
   test("stills stop when nothing has been in view", async () => {
     const rig = await startCaptureRig();
     await rig.advanceTime(IDLE_TIMEOUT_MS + 1000);
-    const { stillCount } = rig.camera;
+    const stillCount = rig.camera.stillQualities.length;
     await rig.advanceTime(10_000);
 
-    expect(rig.camera.stillCount).toBe(stillCount);
+    expect(rig.camera.stillQualities).toHaveLength(stillCount);
     expect(rig.getHint()).toEqual({ kind: "idle" });
   });
 
@@ -204,6 +204,14 @@ test("between stills the outline follows the live code", async () => {
   rig.loop.reportCode(createLiveCode(PAGE_1, 0.75));
 
   expect(rig.viewfinder.store.getState().outline![0].x).toBeCloseTo(cornerBefore.x + 0.05);
+});
+
+test("only the still that becomes the shot has full quality", async () => {
+  const rig = await startCaptureRig();
+  await rig.advanceTime(2000);
+  await rig.showView(createView(PAGE_1), 2000);
+
+  expect(rig.camera.stillQualities.filter((quality) => quality === "full")).toHaveLength(1);
 });
 
 test("every photo is disposed", async () => {

@@ -48,9 +48,9 @@ test("12 turned pages, with a hand, a blur and a pause, give 12 sharp images tha
     if (page.pageNo === 3)
       await rig.showView(await renderView(page, { hand: "over-writing" }), 800);
     if (page.pageNo === 6) await rig.showView(await renderView(page, { defocusMm: 0.8 }), 800);
-    await rig.showView(await renderView(page), 900);
+    await rig.showView(await renderView(page), 1300);
     if (page.pageNo === 9)
-      await rig.showView(await renderView(page, { shift: { x: 0.04, y: 0.02 } }), 900);
+      await rig.showView(await renderView(page, { shift: { x: 0.04, y: 0.02 } }), 1300);
   }
 
   expect(await auditStoredPages(rig)).toEqual({ filed: 12, misfiled: 0, doubled: 0 });
@@ -89,8 +89,8 @@ test("handwriting alone tells the next student's page 1 from the last one, moved
   const rig = await startCaptureRig({ pageReader, initialView: await renderView(annPages[0]) });
   await rig.advanceTime(900);
   rig.workflow.selectStudent("ben");
-  await rig.showView(await renderView(annPages[0], { rotation: 8, fill: 0.72 }), 900);
-  await rig.showView(await renderView(benPages[0]), 900);
+  await rig.showView(await renderView(annPages[0], { rotation: 8, fill: 0.72 }), 1300);
+  await rig.showView(await renderView(benPages[0]), 1300);
 
   expect(await auditStoredPages(rig)).toEqual({ filed: 2, misfiled: 0, doubled: 0 });
 });

@@ -124,7 +124,7 @@ export async function startCaptureRig(options: RigOptions = {}) {
     openPhotos,
     advanceTime,
 
-    async showView(view: CameraView, durationMs = 1200) {
+    async showView(view: CameraView, durationMs = 1400) {
       camera.view = view;
       await advanceTime(durationMs);
     },

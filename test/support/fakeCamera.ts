@@ -1,4 +1,4 @@
-import type { CaptureClock, LiveCode, StillSource } from "@/capture/cameraTypes";
+import type { CaptureClock, LiveCode, StillQuality, StillSource } from "@/capture/cameraTypes";
 import { sleep } from "@/capture/stills";
 
 export const PLATFORMS = ["ios", "android"] as const;
@@ -15,7 +15,7 @@ export interface CameraView {
 
 /** A camera that differs between platforms as expo-camera's native code does. */
 export class FakeCamera implements StillSource {
-  stillCount = 0;
+  readonly stillQualities: StillQuality[] = [];
   overlapCount = 0;
   stillDurationMs = 250;
   isBound = true;
@@ -27,14 +27,14 @@ export class FakeCamera implements StillSource {
     public view: CameraView,
   ) {}
 
-  async takeStill(): Promise<Uint8Array> {
+  async takeStill(quality: StillQuality): Promise<Uint8Array> {
     if (!this.isBound && this.platform === "android") return new Promise(() => {});
     if (this.runningStillCount > 0) this.overlapCount++;
     if (this.platform === "ios" && (!this.isBound || this.runningStillCount > 0)) {
       throw new Error("CameraNotReadyException");
     }
 
-    this.stillCount++;
+    this.stillQualities.push(quality);
     this.runningStillCount++;
     await sleep(this.clock, this.stillDurationMs / 2);
     const { jpeg } = this.view;
