@@ -10,8 +10,8 @@ export const BUNDLE_DIRECTORY = path.join(ROOT_DIRECTORY, "server/dist");
 
 /** The Node arguments of `npm start`, without the one that loads a developer's .env file. */
 const START_ARGUMENTS = packageJson.scripts.start
+  .replace("exec node ", "")
   .split(" ")
-  .slice(1)
   .filter((argument) => !argument.startsWith("--env-file"));
 
 /** What a TLS-terminating proxy adds. `buildEnvironment` declares loopback as that proxy. */

@@ -2,8 +2,9 @@ import { createHmac, randomInt } from "node:crypto";
 
 import { buildExpiry, DATABASE_NOW } from "@/server/db/expiry";
 import type { Audience, Database } from "@/server/db/tables";
-import { type MailMessage, RecipientRejectedError } from "@/server/mail/mailer";
+import type { MailMessage } from "@/server/mail/mailer";
 import type { ServerPorts } from "@/server/ports";
+import { UnavailableError } from "@/server/unavailableError";
 
 import { emailSchema } from "./email";
 import { consumeRateLimits, refundRateLimits, resetRateLimits } from "./rateLimits";
@@ -76,9 +77,8 @@ export async function requestSignInCode(
   try {
     await mailer.send(composeCodeMail(email, code));
   } catch (error) {
-    if (error instanceof RecipientRejectedError) return { outcome: "invalid_email" };
     // Retrying during an outage must not lock the teacher out after it.
-    await refundRateLimits(db, Object.values(limits));
+    if (error instanceof UnavailableError) await refundRateLimits(db, Object.values(limits));
     throw error;
   }
   return { outcome: "sent", challenge, email };

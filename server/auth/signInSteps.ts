@@ -3,6 +3,7 @@ import { z } from "zod";
 
 import type { Audience } from "@/server/db/tables";
 import { prepareErrorReply } from "@/server/http/errors";
+import { RecipientRejectedError } from "@/server/mail/mailer";
 import type { ServerPorts } from "@/server/ports";
 import { UnavailableError } from "@/server/unavailableError";
 import { sendHtml } from "@/server/web/document";
@@ -17,6 +18,8 @@ export interface SignInFlow {
   audience: Audience;
   form: SignInForm;
 }
+
+const INVALID_EMAIL_MESSAGE = "We cannot send mail to this address. Check it and try again.";
 
 const fieldSchema = z.string().max(500).catch("");
 const formBodySchema = z.object({ email: fieldSchema, challenge: fieldSchema, code: fieldSchema });
@@ -50,12 +53,17 @@ export async function submitEmailStep(
       case "sent":
         return sendHtml(reply, renderCodePage(form, result));
       case "invalid_email":
-        return sendError(400, "We cannot send mail to this address. Check it and try again.");
+        return sendError(400, INVALID_EMAIL_MESSAGE);
       case "rate_limited":
         reply.header("retry-after", result.retryAfterSeconds);
         return sendError(429, describeRateLimit(result.retryAfterSeconds));
     }
   } catch (error) {
+    if (error instanceof RecipientRejectedError) {
+      // A relay that is set up wrongly rejects every recipient, which the operator needs to see.
+      reply.log.warn({ err: error }, "recipient rejected");
+      return sendError(400, INVALID_EMAIL_MESSAGE);
+    }
     if (!(error instanceof UnavailableError)) throw error;
     const { status } = prepareErrorReply(error, reply);
     return sendError(status, "We could not send your code. Please try again shortly.");

@@ -33,6 +33,7 @@ export function toRefusal(error: unknown): RefusalError {
 export function prepareErrorReply(error: unknown, reply: FastifyReply): RefusalError {
   const refusal = toRefusal(error);
   if (refusal.status >= 500) reply.log.error({ err: error }, "request failed");
+  else reply.log.info({ code: refusal.code }, "request refused");
   if (refusal.code === "unavailable") reply.header("retry-after", RETRY_AFTER_SECONDS);
   reply.code(refusal.status);
   return refusal;
