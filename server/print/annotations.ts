@@ -10,12 +10,7 @@ import {
 } from "@cantoo/pdf-lib";
 
 import { createBox, type Matrix, transformBox } from "./geometry";
-
-export interface Appearance {
-  form: PDFRef;
-  /** Maps the form to the coordinates of its page. */
-  matrix: Matrix;
-}
+import type { Drawing } from "./pdfForms";
 
 function readNumbers(dict: PDFDict, key: string): number[] | undefined {
   const array = dict.lookupMaybe(PDFName.of(key), PDFArray);
@@ -37,7 +32,7 @@ function findAppearanceRef(annotation: PDFDict): PDFRef | null {
 }
 
 /** Fits the appearance to the annotation's rectangle, as in ISO 32000-1, 12.5.5. */
-function readAppearance(annotation: PDFDict): Appearance | null {
+function readAppearance(annotation: PDFDict): Drawing | null {
   const form = findAppearanceRef(annotation);
   const stream = form && annotation.context.lookupMaybe(form, PDFStream);
   const formBounds = stream && readNumbers(stream.dict, "BBox");
@@ -55,11 +50,11 @@ function readAppearance(annotation: PDFDict): Appearance | null {
   stream.dict.set(PDFName.of("Subtype"), PDFName.of("Form"));
   const x = target.left - source.left * xScale;
   const y = target.bottom - source.bottom * yScale;
-  return { form, matrix: [xScale, 0, 0, yScale, x, y] };
+  return { form, matrices: [[xScale, 0, 0, yScale, x, y]] };
 }
 
 /** Lists what a printer adds to the page's own content: typed corrections, stamps, form fields. */
-export function listPrintableAppearances(page: PDFPage): Appearance[] {
+export function listPrintableAppearances(page: PDFPage): Drawing[] {
   return (page.node.Annots()?.asArray() ?? [])
     .map((ref) => page.doc.context.lookup(ref))
     .filter((annotation) => annotation instanceof PDFDict)

@@ -1,18 +1,13 @@
 import { setImmediate } from "node:timers/promises";
 
-import {
-  PDFDocument,
-  type PDFFont,
-  type PDFPage,
-  PrintScaling,
-  StandardFonts,
-} from "@cantoo/pdf-lib";
+import { PDFDocument, type PDFFont, PrintScaling, StandardFonts } from "@cantoo/pdf-lib";
 
-import { drawMarkers } from "./markerStamp";
+import { getBoxSize, type Size } from "./geometry";
+import { createMarkerDrawings } from "./markerStamp";
 import { importPages } from "./pageImport";
-import { drawForm } from "./pdfForms";
+import { appendPage, createForm, type Drawing, savePages } from "./pdfForms";
 import { POINTS_PER_MM, TEXT_MARGIN } from "./sheetLayout";
-import { createTextLabel, drawTextLabel, type TextLabel } from "./textLabel";
+import { createTextLabel, placeTextLabel } from "./textLabel";
 import { canShapeText, type ShapedText, shapeText } from "./textShaping";
 
 const HEADER_BASELINE_OFFSET = 11 * POINTS_PER_MM;
@@ -49,23 +44,38 @@ async function shapeStudentLabel({
   return shapeText(`${number} · \u2068${displayName}\u2069`);
 }
 
-function drawHeader(page: PDFPage, studentLabel: TextLabel, paperCodeLabel: TextLabel): void {
-  const y = page.getHeight() - HEADER_BASELINE_OFFSET;
-  const right = page.getWidth() - TEXT_MARGIN;
-  const maxWidth = right - TEXT_MARGIN - PAPER_CODE_WIDTH;
-  drawTextLabel(page, studentLabel, { x: TEXT_MARGIN, y, fontSize: 12, maxWidth });
-  drawTextLabel(page, paperCodeLabel, {
-    x: right,
-    y,
-    fontSize: 10,
-    maxWidth: PAPER_CODE_WIDTH,
-    align: "right",
-  });
+function createFooter(document: PDFDocument, sheet: Size, text: string, font: PDFFont): Drawing {
+  const x = (sheet.width - font.widthOfTextAtSize(text, FOOTER_FONT_SIZE)) / 2;
+  const operators = `BT /Footer ${FOOTER_FONT_SIZE} Tf ${x} ${FOOTER_BASELINE} Td ${font.encodeText(text)} Tj ET`;
+  const box = { left: 0, bottom: 0, right: sheet.width, top: sheet.height };
+  return { form: createForm(document, box, operators, { Footer: font.ref }), matrices: [] };
 }
 
-function drawFooter(page: PDFPage, text: string, font: PDFFont): void {
-  const x = (page.getWidth() - font.widthOfTextAtSize(text, FOOTER_FONT_SIZE)) / 2;
-  page.drawText(text, { x, y: FOOTER_BASELINE, size: FOOTER_FONT_SIZE, font });
+async function createHeader(
+  document: PDFDocument,
+  sheet: Size,
+  paperCode: string,
+  booklet: NamedBooklet | null,
+  font: PDFFont,
+): Promise<Drawing[]> {
+  const student = await (booklet ? shapeStudentLabel(booklet) : shapeText(BLANK_NAME_LINE));
+  const y = sheet.height - HEADER_BASELINE_OFFSET;
+  const right = sheet.width - TEXT_MARGIN;
+  return [
+    placeTextLabel(createTextLabel(document, student, font), {
+      x: TEXT_MARGIN,
+      y,
+      fontSize: 12,
+      maxWidth: right - TEXT_MARGIN - PAPER_CODE_WIDTH,
+    }),
+    placeTextLabel(createTextLabel(document, await shapeText(paperCode), font), {
+      x: right,
+      y,
+      fontSize: 10,
+      maxWidth: PAPER_CODE_WIDTH,
+      align: "right",
+    }),
+  ];
 }
 
 /** Stamps a copy of `job.paper` for each booklet. The paper's content is stored only once. */
@@ -80,26 +90,28 @@ export async function createBookletPdf(job: PrintJob): Promise<Uint8Array> {
   if (paperPages.length !== pageCount) {
     throw new RangeError(`paper has ${paperPages.length} pages, but pageCount is ${pageCount}`);
   }
-  const { right: width, top: height } = paperPages[0].visibleBox;
+  const sheet = getBoxSize(paperPages[0].visibleBox);
   const font = await document.embedFont(StandardFonts.Helvetica);
-  const paperCodeLabel = createTextLabel(document, await shapeText(paperCode), font);
+  const footers = paperPages.map((_, index) =>
+    createFooter(document, sheet, `Page ${index + 1} of ${pageCount}`, font),
+  );
+  const blankSideFooter = createFooter(document, sheet, "Do not write on this side", font);
 
   for (const booklet of job.booklets ?? [null]) {
-    const name = await (booklet ? shapeStudentLabel(booklet) : shapeText(BLANK_NAME_LINE));
-    const studentLabel = createTextLabel(document, name, font);
+    const header = await createHeader(document, sheet, paperCode, booklet, font);
     for (const [index, { form }] of paperPages.entries()) {
-      const pageNo = index + 1;
-      const page = document.addPage([width, height]);
-      drawForm(page, form);
-      drawHeader(page, studentLabel, paperCodeLabel);
-      drawMarkers(page, { paperCode, pageNo, pageCount, bookletId: booklet?.bookletId ?? null });
-      drawFooter(page, `Page ${pageNo} of ${pageCount}`, font);
+      const marker = {
+        paperCode,
+        pageNo: index + 1,
+        pageCount,
+        bookletId: booklet?.bookletId ?? null,
+      };
+      const markers = createMarkerDrawings(document, sheet, marker);
+      appendPage(document, sheet, [{ form, matrices: [] }, ...header, ...markers, footers[index]]);
     }
-    if (job.isDoubleSided && pageCount % 2 === 1) {
-      drawFooter(document.addPage([width, height]), "Do not write on this side", font);
-    }
+    if (job.isDoubleSided && pageCount % 2 === 1) appendPage(document, sheet, [blankSideFooter]);
     // Let other requests run between booklets.
     await setImmediate();
   }
-  return document.save({ useObjectStreams: false, objectsPerTick: 1000 });
+  return savePages(document);
 }

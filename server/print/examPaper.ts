@@ -1,11 +1,19 @@
-import { PDFDocument, type PDFPage } from "@cantoo/pdf-lib";
+import { PDFDocument } from "@cantoo/pdf-lib";
 
 import { MAX_PAGE_COUNT } from "@/rules/marker";
 
-import { type Box, createRotation, getBoxSize, type Size, transformBox } from "./geometry";
+import {
+  type Box,
+  createPlacement,
+  createRotation,
+  getBoxSize,
+  type Matrix,
+  type Size,
+  transformBox,
+} from "./geometry";
 import { findInkBounds } from "./inkBounds";
 import { type ImportedPage, importPages } from "./pageImport";
-import { drawForm } from "./pdfForms";
+import { appendPage, type Drawing, savePages } from "./pdfForms";
 import { renderPdfPages, RenderTimeoutError } from "./pdfRendering";
 import { getContentBox, SHEET_SIZES } from "./sheetLayout";
 
@@ -25,6 +33,11 @@ export interface PreparedPaper {
   pdf: Uint8Array;
   pageCount: number;
   shrunkPageNos: number[];
+}
+
+interface PortraitPage {
+  size: Size;
+  drawings: Drawing[];
 }
 
 async function loadSource(bytes: Buffer): Promise<PDFDocument> {
@@ -53,24 +66,31 @@ async function loadSource(bytes: Buffer): Promise<PDFDocument> {
   return source;
 }
 
-/** Adds the page as a viewer shows it. A landscape page is turned, as a printer would turn it. */
-function addPortraitPage(document: PDFDocument, imported: ImportedPage): void {
-  const { form, appearances, visibleBox, rotationDegrees } = imported;
+/** Returns the page as a viewer shows it. A landscape page is turned, as a printer would turn it. */
+function orientPage({
+  form,
+  appearances,
+  visibleBox,
+  rotationDegrees,
+}: ImportedPage): PortraitPage {
   const shown = getBoxSize(transformBox(visibleBox, createRotation(visibleBox, rotationDegrees)));
   const isLandscape = shown.width > shown.height;
   const rotation = createRotation(visibleBox, rotationDegrees - (isLandscape ? 90 : 0));
-  const { width, height } = getBoxSize(transformBox(visibleBox, rotation));
+  return {
+    size: getBoxSize(transformBox(visibleBox, rotation)),
+    drawings: [{ form, matrices: [] }, ...appearances].map((drawing) =>
+      transformDrawing(drawing, rotation),
+    ),
+  };
+}
 
-  const page = document.addPage([width, height]);
-  drawForm(page, form, rotation);
-  for (const appearance of appearances) {
-    drawForm(page, appearance.form, rotation, appearance.matrix);
-  }
+function transformDrawing({ form, matrices }: Drawing, matrix: Matrix): Drawing {
+  return { form, matrices: [matrix, ...matrices] };
 }
 
 /** Legal is as wide as Letter. Every other size is printed on A4. */
-function chooseSheetSize(page: PDFPage): Size {
-  const isLetterWidth = Math.abs(page.getWidth() - SHEET_SIZES.letter.width) < 6;
+function chooseSheetSize({ width }: Size): Size {
+  const isLetterWidth = Math.abs(width - SHEET_SIZES.letter.width) < 6;
   return isLetterWidth ? SHEET_SIZES.letter : SHEET_SIZES.a4;
 }
 
@@ -79,39 +99,51 @@ function clamp(value: number, min: number, max: number): number {
 }
 
 /**
- * Moves `ink` into the sheet's content box by the shortest distance, and returns the scale. It is
- * below 1 only if moving is not enough, because students may have to measure a diagram.
+ * Moves `ink` into the sheet's content box by the shortest distance. The scale is below 1 only if
+ * moving is not enough, because students may have to measure a diagram.
  */
-function fitContent(page: PDFPage, ink: Box, sheet: Size): number {
+function fitContent(page: Size, ink: Box, sheet: Size): { x: number; y: number; scale: number } {
   const target = getContentBox(sheet);
   const [inkSize, targetSize] = [getBoxSize(ink), getBoxSize(target)];
   const scale = Math.min(1, targetSize.width / inkSize.width, targetSize.height / inkSize.height);
-  const centredX = (sheet.width - page.getWidth() * scale) / 2;
-  const centredY = (sheet.height - page.getHeight() * scale) / 2;
+  const centredX = (sheet.width - page.width * scale) / 2;
+  const centredY = (sheet.height - page.height * scale) / 2;
+  return {
+    x: clamp(centredX, target.left - ink.left * scale, target.right - ink.right * scale),
+    y: clamp(centredY, target.bottom - ink.bottom * scale, target.top - ink.top * scale),
+    scale,
+  };
+}
 
-  page.scaleContent(scale, scale);
-  page.translateContent(
-    clamp(centredX, target.left - ink.left * scale, target.right - ink.right * scale),
-    clamp(centredY, target.bottom - ink.bottom * scale, target.top - ink.top * scale),
-  );
-  return scale;
+/** Returns the bounds of what each page prints, by rendering a draft of the oriented pages. */
+async function measureInk(source: PDFDocument): Promise<(Box | null)[]> {
+  const draft = await PDFDocument.create();
+  const pages = (await importPages(source, draft)).map(orientPage);
+  for (const { size, drawings } of pages) appendPage(draft, size, drawings);
+  const renderedPages = await renderPdfPages(await savePages(draft), {
+    longSidePixels: INK_DETECTION_PIXELS,
+  });
+  return pages.map(({ size }, index) => findInkBounds(renderedPages[index], size));
 }
 
 async function layOutPaper(source: PDFDocument): Promise<PreparedPaper> {
+  const inkBounds = await measureInk(source);
   const document = await PDFDocument.create();
-  for (const imported of await importPages(source, document)) addPortraitPage(document, imported);
-
-  const sheet = chooseSheetSize(document.getPage(0));
+  const pages = (await importPages(source, document)).map(orientPage);
+  const sheet = chooseSheetSize(pages[0].size);
   const shrunkPageNos: number[] = [];
-  const renderedPages = await renderPdfPages(await document.save(), {
-    longSidePixels: INK_DETECTION_PIXELS,
-  });
-  for (const [index, page] of document.getPages().entries()) {
-    const ink = findInkBounds(renderedPages[index], page.getSize());
-    if (ink !== null && fitContent(page, ink, sheet) < 1) shrunkPageNos.push(index + 1);
-    page.setSize(sheet.width, sheet.height);
+
+  for (const [index, { size, drawings }] of pages.entries()) {
+    const ink = inkBounds[index];
+    const { x, y, scale } = ink ? fitContent(size, ink, sheet) : { x: 0, y: 0, scale: 1 };
+    if (scale < 1) shrunkPageNos.push(index + 1);
+    appendPage(
+      document,
+      sheet,
+      drawings.map((drawing) => transformDrawing(drawing, createPlacement(x, y, scale))),
+    );
   }
-  return { pdf: await document.save(), pageCount: document.getPageCount(), shrunkPageNos };
+  return { pdf: await savePages(document), pageCount: pages.length, shrunkPageNos };
 }
 
 /** Rejects with `PaperRefusedError` if `bytes` is not a PDF, or is encrypted, broken or too long. */

@@ -33,7 +33,7 @@ export interface LoadedFont {
 interface FontSubset {
   packageName: string;
   fileName: string;
-  ranges: [first: number, last: number][];
+  ranges: { first: number; last: number }[];
   loadedFont?: Promise<LoadedFont>;
 }
 
@@ -43,7 +43,7 @@ let subsetIndex: Promise<FontSubset[]> | undefined;
 function parseUnicodeRanges(value: string): FontSubset["ranges"] {
   return value.split(",").map((range) => {
     const [first, last = first] = range.replace("U+", "").split("-");
-    return [parseInt(first, 16), parseInt(last, 16)];
+    return { first: parseInt(first, 16), last: parseInt(last, 16) };
   });
 }
 
@@ -82,13 +82,13 @@ export async function findFont(
   isJapanese: boolean,
 ): Promise<LoadedFont | null> {
   subsetIndex ??= Promise.all(FONT_PACKAGES.map(listSubsets)).then((lists) => lists.flat());
-  const candidates = (await subsetIndex).filter(({ ranges }) =>
-    ranges.some(([first, last]) => codePoints[0] >= first && codePoints[0] <= last),
-  );
-  const preferred = candidates.filter(
-    ({ packageName }) => isJapanese && packageName === JAPANESE_PACKAGE,
-  );
-  for (const subset of [...preferred, ...candidates]) {
+  const subsets = await subsetIndex;
+  const preferred = isJapanese
+    ? subsets.filter(({ packageName }) => packageName === JAPANESE_PACKAGE)
+    : [];
+  const [codePoint] = codePoints;
+  for (const subset of [...preferred, ...subsets]) {
+    if (!subset.ranges.some(({ first, last }) => codePoint >= first && codePoint <= last)) continue;
     const font = await (subset.loadedFont ??= loadFont(subset));
     if (hasGlyphs(font, codePoints)) return font;
   }

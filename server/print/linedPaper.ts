@@ -1,5 +1,7 @@
-import { grayscale, PDFDocument, type PDFPage, StandardFonts } from "@cantoo/pdf-lib";
+import { PDFDocument, StandardFonts } from "@cantoo/pdf-lib";
 
+import type { Size } from "./geometry";
+import { appendPage, createForm, type Drawing, savePages } from "./pdfForms";
 import {
   getContentBox,
   POINTS_PER_MM,
@@ -7,27 +9,30 @@ import {
   type SheetFormat,
   TEXT_MARGIN,
 } from "./sheetLayout";
-import { createTextLabel, drawTextLabel } from "./textLabel";
+import { createTextLabel, placeTextLabel } from "./textLabel";
 import { shapeText } from "./textShaping";
 
 const LINE_SPACING = 8.5 * POINTS_PER_MM;
 const QUESTION_COLUMN_WIDTH = 14 * POINTS_PER_MM;
 const TITLE_BLOCK_HEIGHT = 3 * LINE_SPACING;
-const LINE_STYLE = { thickness: 0.5, color: grayscale(0.6) };
+/** Half a point wide, in mid grey. */
+const LINE_STYLE = "0.5 w 0.6 G";
 const INSTRUCTIONS =
   "Write each question number in the margin. Do not write on the square codes at the bottom.";
 
-function drawRuledLines(page: PDFPage, top: number): void {
-  const { bottom } = getContentBox(page.getSize());
-  const right = page.getWidth() - TEXT_MARGIN;
-  const lineCount = Math.floor((top - bottom) / LINE_SPACING);
-  for (let lineNo = 1; lineNo <= lineCount; lineNo++) {
-    const y = top - lineNo * LINE_SPACING;
-    page.drawLine({ start: { x: TEXT_MARGIN, y }, end: { x: right, y }, ...LINE_STYLE });
-  }
+function createRuledLines(document: PDFDocument, sheet: Size, top: number): Drawing {
+  const contentBox = getContentBox(sheet);
+  const lineCount = Math.floor((top - contentBox.bottom) / LINE_SPACING);
+  const lines = Array.from({ length: lineCount }, (_, index) => {
+    const y = top - (index + 1) * LINE_SPACING;
+    return `${TEXT_MARGIN} ${y} m ${sheet.width - TEXT_MARGIN} ${y} l`;
+  });
   const x = TEXT_MARGIN + QUESTION_COLUMN_WIDTH;
-  const end = { x, y: top - lineCount * LINE_SPACING };
-  page.drawLine({ start: { x, y: top }, end, ...LINE_STYLE });
+  const marginLine = `${x} ${top} m ${x} ${top - lineCount * LINE_SPACING} l`;
+  return {
+    form: createForm(document, contentBox, [LINE_STYLE, ...lines, marginLine, "S"].join("\n")),
+    matrices: [],
+  };
 }
 
 /** Returns a lined answer booklet in the same form as `PreparedPaper.pdf`. */
@@ -40,18 +45,28 @@ export async function createLinedPaper(
   const font = await document.embedFont(StandardFonts.Helvetica);
   const top = getContentBox(sheet).top - 4 * POINTS_PER_MM;
 
-  const firstPage = document.addPage([sheet.width, sheet.height]);
-  drawTextLabel(firstPage, createTextLabel(document, await shapeText(exam.title), font), {
-    x: TEXT_MARGIN,
-    y: top - 12 * POINTS_PER_MM,
-    fontSize: 22,
-    maxWidth: sheet.width - 2 * TEXT_MARGIN,
-  });
-  firstPage.drawText(INSTRUCTIONS, { x: TEXT_MARGIN, y: top - 20 * POINTS_PER_MM, size: 10, font });
-  drawRuledLines(firstPage, top - TITLE_BLOCK_HEIGHT);
-
-  while (document.getPageCount() < exam.pageCount) {
-    drawRuledLines(document.addPage([sheet.width, sheet.height]), top);
+  async function createTextLine(
+    text: string,
+    offsetMm: number,
+    fontSize: number,
+  ): Promise<Drawing> {
+    const label = createTextLabel(document, await shapeText(text), font);
+    const y = top - offsetMm * POINTS_PER_MM;
+    return placeTextLabel(label, {
+      x: TEXT_MARGIN,
+      y,
+      fontSize,
+      maxWidth: sheet.width - 2 * TEXT_MARGIN,
+    });
   }
-  return document.save();
+
+  appendPage(document, sheet, [
+    await createTextLine(exam.title, 12, 22),
+    await createTextLine(INSTRUCTIONS, 20, 9.5),
+    createRuledLines(document, sheet, top - TITLE_BLOCK_HEIGHT),
+  ]);
+  const ruledLines = createRuledLines(document, sheet, top);
+  for (let pageNo = 2; pageNo <= exam.pageCount; pageNo++)
+    appendPage(document, sheet, [ruledLines]);
+  return savePages(document);
 }

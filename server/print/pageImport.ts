@@ -6,13 +6,14 @@ import {
   type PDFRef,
 } from "@cantoo/pdf-lib";
 
-import { type Appearance, listPrintableAppearances } from "./annotations";
+import { listPrintableAppearances } from "./annotations";
 import { type Box, createBox } from "./geometry";
+import type { Drawing } from "./pdfForms";
 
 export interface ImportedPage {
   /** The page's content, in the page's own coordinates. */
   form: PDFRef;
-  appearances: Appearance[];
+  appearances: Drawing[];
   visibleBox: Box;
   /** Clockwise, as a viewer applies it. */
   rotationDegrees: number;
@@ -52,9 +53,9 @@ export async function importPages(
     await embeddedPage.embed();
     importedPages.push({
       form: copier.copy(embeddedPage.ref),
-      appearances: listPrintableAppearances(page).map(({ form, matrix }) => ({
+      appearances: listPrintableAppearances(page).map(({ form, matrices }) => ({
         form: copier.copy(form),
-        matrix,
+        matrices,
       })),
       visibleBox,
       rotationDegrees: page.getRotation().angle,

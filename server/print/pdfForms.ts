@@ -1,37 +1,66 @@
-import {
-  concatTransformationMatrix,
-  drawObject,
-  type PDFDocument,
-  type PDFPage,
-  type PDFRef,
-  popGraphicsState,
-  pushGraphicsState,
-} from "@cantoo/pdf-lib";
+import { deflateSync } from "node:zlib";
 
-import type { Box, Matrix } from "./geometry";
+import { type PDFDocument, PDFName, PDFPageLeaf, type PDFRef } from "@cantoo/pdf-lib";
 
-/** Registers a form XObject: a drawing that is stored once, however many pages show it. */
+import type { Box, Matrix, Size } from "./geometry";
+
+/** A form XObject and its position on a page. */
+export interface Drawing {
+  form: PDFRef;
+  /** Outermost first, so the last one is applied to the form first. */
+  matrices: Matrix[];
+}
+
+/** Registers a form XObject: graphics that are stored once, however many pages show them. */
 export function createForm(
   document: PDFDocument,
   { left, bottom, right, top }: Box,
   operators: string,
   fonts: Record<string, PDFRef> = {},
 ): PDFRef {
-  const stream = document.context.flateStream(operators, {
+  // The copy releases zlib's 16 kB output buffer, of which a marker uses a few hundred bytes.
+  const stream = document.context.stream(new Uint8Array(deflateSync(operators)), {
     Type: "XObject",
     Subtype: "Form",
+    Filter: "FlateDecode",
     BBox: [left, bottom, right, top],
     Resources: { Font: fonts },
   });
   return document.context.register(stream);
 }
 
-/** `matrices` are listed outermost first, so the last one is applied to the form first. */
-export function drawForm(page: PDFPage, form: PDFRef, ...matrices: Matrix[]): void {
-  page.pushOperators(
-    pushGraphicsState(),
-    ...matrices.map((matrix) => concatTransformationMatrix(...matrix)),
-    drawObject(page.node.newXObject("Form", form)),
-    popGraphicsState(),
+function formatDrawing({ matrices }: Drawing, index: number): string {
+  // PDF numbers have no exponent notation.
+  const transforms = matrices.map(
+    (matrix) => `${matrix.map((value) => Number(value.toFixed(6))).join(" ")} cm`,
   );
+  return ["q", ...transforms, `/Form${index} Do`, "Q"].join(" ");
+}
+
+/**
+ * Appends a page in constant time, where `PDFDocument.addPage` walks all earlier pages. The
+ * document's own page list and page count do not include it, so save with `savePages`.
+ */
+export function appendPage(
+  document: PDFDocument,
+  { width, height }: Size,
+  drawings: readonly Drawing[],
+): void {
+  const { context, catalog } = document;
+  const forms = Object.fromEntries(drawings.map(({ form }, index) => [`Form${index}`, form]));
+  const page = PDFPageLeaf.withContextAndParent(
+    context,
+    catalog.get(PDFName.of("Pages")) as PDFRef,
+  );
+  page.set(PDFName.MediaBox, context.obj([0, 0, width, height]));
+  page.set(PDFName.Resources, context.obj({ XObject: forms }));
+  page.set(
+    PDFName.Contents,
+    context.register(context.stream(drawings.map(formatDrawing).join("\n"))),
+  );
+  catalog.Pages().pushLeafNode(context.register(page));
+}
+
+export function savePages(document: PDFDocument): Promise<Uint8Array> {
+  return document.save({ addDefaultPage: false, useObjectStreams: false, objectsPerTick: 1000 });
 }

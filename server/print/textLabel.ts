@@ -1,14 +1,8 @@
-import {
-  type PDFDocument,
-  type PDFFont,
-  PDFHexString,
-  type PDFPage,
-  type PDFRef,
-} from "@cantoo/pdf-lib";
+import { type PDFDocument, type PDFFont, PDFHexString, type PDFRef } from "@cantoo/pdf-lib";
 
 import { UNITS_PER_EM } from "./fonts";
 import { createPlacement } from "./geometry";
-import { createForm, drawForm } from "./pdfForms";
+import { createForm, type Drawing } from "./pdfForms";
 import type { PositionedGlyph, ShapedText } from "./textShaping";
 
 export interface TextLabel {
@@ -66,9 +60,9 @@ export function createTextLabel(
   return { form: createForm(document, box, operators, { Search: searchFont.ref }), width };
 }
 
-export function drawTextLabel(page: PDFPage, label: TextLabel, placement: LabelPlacement): void {
+export function placeTextLabel(label: TextLabel, placement: LabelPlacement): Drawing {
   const { x, y, fontSize, maxWidth, align = "left" } = placement;
   const scale = Math.min(fontSize / UNITS_PER_EM, maxWidth / label.width);
   const left = align === "right" ? x - label.width * scale : x;
-  drawForm(page, label.form, createPlacement(left, y, scale));
+  return { form: label.form, matrices: [createPlacement(left, y, scale)] };
 }

@@ -52,6 +52,13 @@ describe("the board", () => {
     expect(response.bytes.toString()).toContain(`href="${flagged.path}"`);
   });
 
+  test("lists a duplicate pair as one thing to fix", async ({ school }) => {
+    for (const pageNo of [1, 2, 2, 3]) await school.uploadPage(1, pageNo);
+    expect((await school.getPage(`${school.sessionPath}?view=warnings`)).getText()).toContain(
+      "To fix 1 Aarav Mehta · Page 2: captured twice",
+    );
+  });
+
   test("keeps a removed student who has pages", async ({ school }) => {
     await school.uploadPage(1, 1);
     await school.postForm(`${school.getStudentPath(1)}/archive`);

@@ -32,6 +32,12 @@ test("a new pupil shifts the numbers, and scripts keep their owner", async ({ sc
   ]);
 });
 
+test("a preview warns that shifted numbers outdate printed booklets", async ({ school }) => {
+  await school.postForm(`${school.sessionPath}/print`, { bookletKind: "numbered" });
+  const preview = await school.postForm(`${school.classPath}/import`, { pastedRows: SHIFTED_LIST });
+  expect(preview.getText()).toContain("print them again");
+});
+
 test("importing again doubles nobody", async ({ school }) => {
   await school.importList(school.classPath, SHIFTED_LIST);
   expect((await school.importList(school.classPath, SHIFTED_LIST)).status).toBe(303);

@@ -61,6 +61,9 @@ export function renderRosterPlan({ entries, unlisted }: RosterPlan, form: FormSt
   const newCount = entries.filter(({ existing }) => existing === null).length;
   const updateCount = entries.filter(isUpdate).length;
   const renames = entries.filter(needsRenameConfirmation);
+  const isRenumbering = [...entries, ...unlisted].some(
+    ({ existing, rosterNo }) => existing?.hasScripts && existing.rosterNo !== rosterNo,
+  );
   return {
     statistics: [
       { value: newCount, label: "new", tone: newCount > 0 && "complete" },
@@ -69,6 +72,11 @@ export function renderRosterPlan({ entries, unlisted }: RosterPlan, form: FormSt
       { value: unlisted.length, label: "not in this list", tone: unlisted.length > 0 && "absent" },
     ],
     fields: [
+      isRenumbering &&
+        renderCallout(
+          "accent",
+          "Roster numbers change, and every script stays with its student. If numbered booklets are waiting to be handed out, print them again.",
+        ),
       renames.length > 0 && renderRenameConfirmation(renames, form),
       unlisted.length > 0 &&
         newCount > 0 &&

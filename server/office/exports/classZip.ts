@@ -1,6 +1,7 @@
-import { Readable } from "node:stream";
+import { once } from "node:events";
+import type { Readable } from "node:stream";
 
-import { ZipFile } from "yazl";
+import ZipStream from "zip-stream";
 
 import type { StoredScript } from "@/server/office/scripts/scriptStore";
 import type { MediaStorage } from "@/server/storage/mediaStorage";
@@ -10,6 +11,20 @@ import { createReportCsv } from "./reportCsv";
 import { createScriptPdf } from "./scriptPdf";
 
 export const REPORT_FILE_NAME = "Missing, flagged and absent.csv";
+
+/** Without a Unix mode, Info-ZIP reads file names in a DOS code page despite the UTF-8 flag. */
+const FILE_MODE = 0o644;
+
+/** Resolves once the reader has taken the entry. JPEG data does not compress, so it is stored. */
+async function writeEntry(zip: ZipStream, name: string, bytes: Uint8Array): Promise<void> {
+  const content = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
+  await new Promise<void>((resolve, reject) => {
+    zip.entry(content, { name, store: true, mode: FILE_MODE }, (error) =>
+      error ? reject(error) : resolve(),
+    );
+  });
+  if (zip.writableNeedDrain) await once(zip, "drain");
+}
 
 /**
  * Streams a PDF for each student who has pages, and the report. A PDF is built only once the reader
@@ -21,23 +36,20 @@ export function createClassZip(
   scripts: readonly StoredScript[],
   naming: FileNaming,
 ): Readable {
-  const zip = new ZipFile();
-  const output = zip.outputStream as Readable;
-  // The download must fail, not end early as if it were complete.
-  zip.on("error", (error: Error) => output.destroy(error));
+  const zip = new ZipStream();
 
-  const fileNames = listScriptFileNames(scripts, naming);
-  for (const [index, script] of scripts.entries()) {
-    if (script.pages.length === 0) continue;
-    // JPEG data does not compress further.
-    zip.addReadStreamLazy(fileNames[index], { compress: false }, (callback) => {
-      createScriptPdf(storage, script).then(
-        (pdf) => callback(null, Readable.from([pdf], { objectMode: false })),
-        (error: Error) => zip.emit("error", error),
-      );
-    });
+  async function writeEntries(): Promise<void> {
+    const fileNames = listScriptFileNames(scripts, naming);
+    for (const [index, script] of scripts.entries()) {
+      if (zip.destroyed) return;
+      if (script.pages.length === 0) continue;
+      await writeEntry(zip, fileNames[index], await createScriptPdf(storage, script));
+    }
+    await writeEntry(zip, REPORT_FILE_NAME, Buffer.from(createReportCsv(session, scripts, naming)));
+    zip.finalize();
   }
-  zip.addBuffer(Buffer.from(createReportCsv(session, scripts, naming)), REPORT_FILE_NAME);
-  zip.end();
-  return output;
+
+  // The download must fail, not end early as if it were complete.
+  writeEntries().catch((error: Error) => zip.destroy(error));
+  return zip;
 }

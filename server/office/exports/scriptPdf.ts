@@ -15,6 +15,8 @@ import type { SessionCapture } from "@/server/pages/sessionCaptures";
 import { SHEET_SIZES } from "@/server/print/sheetLayout";
 import { type MediaStorage, MissingObjectError } from "@/server/storage/mediaStorage";
 
+import { embedJpeg } from "./jpegEmbedding";
+
 const LABEL_HEIGHT = 26;
 const LABEL_FONT_SIZE = 11;
 const LABEL_PADDING = 14;
@@ -53,7 +55,7 @@ async function readImage(
 }
 
 async function addImagePage(document: PDFDocument, jpeg: Buffer): Promise<PDFPage> {
-  const image = await document.embedJpg(jpeg);
+  const image = await embedJpeg(document, jpeg);
   const { width, height } = image.scaleToFit(SHEET_SIZES.a4.height, SHEET_SIZES.a4.height);
   const page = document.addPage([width, height]);
   page.drawImage(image, { width, height });

@@ -7,7 +7,7 @@ import {
   mdiSwapHorizontal,
 } from "@mdi/js";
 
-import { isExtraSheet } from "@/rules/status";
+import { isExtraSheet, needsCheck } from "@/rules/status";
 import { formatDateTime } from "@/server/office/dates";
 import { createFormState, type FormState } from "@/server/office/http/formValues";
 import type { Office } from "@/server/office/office";
@@ -25,11 +25,11 @@ import {
 import type { SessionCapture } from "@/server/pages/sessionCaptures";
 import { type Html, html, type HtmlValue } from "@/server/web/html";
 
-import { describeFlags, describePosition } from "./script";
+import { describeFlags, describePosition, describeVersion } from "./script";
 import { renderStudentSelect, type ScriptView } from "./scriptPage";
 import { getScript } from "./scriptStore";
 import { listVersions } from "./versions";
-import { listWarnings } from "./warnings";
+import { getFlagAdvice } from "./warnings";
 
 export interface CaptureView extends ScriptView {
   capture: SessionCapture;
@@ -56,7 +56,7 @@ function renderReviewControls(
     ];
   }
 
-  const warning = listWarnings(session, script).find(({ url }) => url === path);
+  const isFlagged = needsCheck(capture, script.pages);
   const flags = describeFlags(capture, script.pages).toLowerCase();
   const { paperCodeRead } = capture;
   const codeNote =
@@ -64,19 +64,20 @@ function renderReviewControls(
     paperCodeRead !== session.paperCode &&
     `It says ${paperCodeRead}, and this exam is ${session.paperCode}.`;
   return [
-    warning &&
+    isFlagged &&
       renderCallout(
         "flagged",
-        html`<strong>${warning.problem}.</strong> ${codeNote} ${warning.advice}`,
+        html`<strong>${describeVersion(capture, script.pages)}: ${flags}.</strong> ${codeNote}
+          ${getFlagAdvice(capture, script.pages)}`,
       ),
-    warning &&
+    isFlagged &&
       renderActionButton(office, {
         url: `${path}/check`,
         label: "Looks fine",
         icon: mdiCheck,
         variant: "primary",
       }),
-    !warning && flags && renderCallout("complete", `Flagged as ${flags}, and passed as fine.`),
+    !isFlagged && flags && renderCallout("complete", `Flagged as ${flags}, and passed as fine.`),
     renderActionButton(office, {
       url: `${path}/set-aside`,
       label: "Set aside",

@@ -4,7 +4,14 @@ import { needsCheck } from "@/rules/status";
 import { getCapturePath, getScriptPath } from "@/server/office/paths";
 import { pluralise } from "@/server/office/wording";
 
-import { describeFlags, describeVersion, listProblemFlags, type Script } from "./script";
+import {
+  describeFlags,
+  describePosition,
+  isSameSlot,
+  listProblemFlags,
+  type Script,
+  type ScriptCapture,
+} from "./script";
 
 /** What is wrong with a script, what to do about it, and the page on which to do that. */
 export interface ScriptWarning {
@@ -68,15 +75,25 @@ function getStatusWarning({
   }
 }
 
+export function getFlagAdvice(page: ScriptCapture, pages: readonly ScriptCapture[]): string {
+  const [flag] = listProblemFlags(page, pages);
+  const isOnlyVersion = !pages.some((other) => other !== page && isSameSlot(page, other));
+  return flag === "duplicate" && isOnlyVersion
+    ? "No other version is in use here. If this is the right page, choose Looks fine."
+    : FLAG_ADVICE[flag];
+}
+
+/** Versions of one page share a warning. */
 export function listWarnings(session: { id: string }, script: Script): ScriptWarning[] {
   const { student, pages } = script;
-  const warnings = pages
-    .filter((page) => needsCheck(page, pages))
+  const flaggedPages = pages.filter((page) => needsCheck(page, pages));
+  const warnings = flaggedPages
+    .filter((page, index) => index === 0 || !isSameSlot(page, flaggedPages[index - 1]))
     .map<ScriptWarning>((page) => ({
       kind: "flagged",
       student,
-      problem: `${describeVersion(page, pages)}: ${describeFlags(page, pages).toLowerCase()}`,
-      advice: FLAG_ADVICE[listProblemFlags(page, pages)[0]],
+      problem: `${describePosition(page)}: ${describeFlags(page, pages).toLowerCase()}`,
+      advice: getFlagAdvice(page, pages),
       url: getCapturePath(page),
     }));
   const statusWarning = getStatusWarning(script);
