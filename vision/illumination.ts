@@ -1,10 +1,10 @@
 import { filterRows } from "./grayImage";
+import { createPaperMask } from "./paperMask";
+import { liftShadedAreas } from "./shadedAreas";
 import type { GrayImage } from "./types";
 
 /** Dark marks narrower than this many cells (handwriting, highlighter) never count as shadow. */
 const CLOSING_CELL_COUNT = 3;
-/** From one vertex to the next, a soft shadow keeps at least this share of the light. */
-const MIN_SHADOW_STEP = 0.955;
 
 /**
  * A morphological closing, evaluated at the cells' corners. It removes narrow dark marks and keeps
@@ -17,38 +17,6 @@ function closeCells(cells: GrayImage): GrayImage {
   const erodeRows = (image: GrayImage) =>
     filterRows(image, "minimum", [-1, overhang], image.width - overhang + 1);
   return erodeRows(erodeRows(dilateRows(dilateRows(cells))));
-}
-
-/**
- * Marks the vertices that show bare paper. A shadow either enters from the border or darkens
- * gradually, so a flood fill from the border that never steps sharply down reaches all of it. What
- * remains is content: a picture, a shaded box, a QR code.
- */
-function findPaper({ data, width, height }: GrayImage): Uint8Array {
-  const isPaper = new Uint8Array(data.length);
-  const stack: number[] = [];
-  const visit = (index: number, minLevel: number) => {
-    if (data[index] < minLevel) return;
-    isPaper[index] = 1;
-    stack.push(index);
-  };
-  for (let x = 0; x < width; x++) {
-    visit(x, 0);
-    visit((height - 1) * width + x, 0);
-  }
-  for (let y = 1; y < height - 1; y++) {
-    visit(y * width, 0);
-    visit(y * width + width - 1, 0);
-  }
-  // A neighbour index that wraps around a row is a border vertex, which is already marked.
-  for (let index = stack.pop(); index !== undefined; index = stack.pop()) {
-    const minLevel = data[index] * MIN_SHADOW_STEP - 1;
-    if (isPaper[index - 1] === 0) visit(index - 1, minLevel);
-    if (isPaper[index + 1] === 0) visit(index + 1, minLevel);
-    if (isPaper[index - width] === 0) visit(index - width, minLevel);
-    if (isPaper[index + width] === 0) visit(index + width, minLevel);
-  }
-  return isPaper;
 }
 
 /** Replaces the level of each content vertex by interpolating the nearest paper on both axes. */
@@ -73,6 +41,7 @@ function inpaintContent({ data, width }: GrayImage, isPaper: Uint8Array): void {
  */
 export function estimateIllumination(cellMaxima: GrayImage): GrayImage {
   const illumination = closeCells(cellMaxima);
-  inpaintContent(illumination, findPaper(illumination));
+  liftShadedAreas(illumination);
+  inpaintContent(illumination, createPaperMask(illumination));
   return illumination;
 }

@@ -26,6 +26,12 @@ test("keeps a large shaded area instead of removing it as a shadow", async () =>
   expect(getLevel(stored, createBoxMm(65, 105, 70, 60), 0.99)).toBeLessThanOrEqual(200);
 });
 
+test.each([2, 3])("keeps a shaded area that a shadow crosses, with seed %i", async (seed) => {
+  const draw = fillRectangles("#c8c8c8", [40, 90, 130, 130]);
+  const { stored } = await storeSheet({ layout: "blank", draw }, { seed, shadow: 0.5 });
+  expect(getLevel(stored, createBoxMm(45, 95, 120, 120), 0.9)).toBeLessThanOrEqual(225);
+});
+
 test("keeps black ink distinct from dark shading under it", async () => {
   const { stored } = await storeSheet({
     layout: "blank",

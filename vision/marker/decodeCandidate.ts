@@ -1,39 +1,11 @@
-import { decodeQR } from "qr/decode.js";
-
 import { padBox, summarizeBox } from "@/vision/grayImage";
 import type { PageRegion } from "@/vision/pageGeometry";
 import { getSquareRegion, type PageOverview } from "@/vision/pageOverview";
 import type { GrayTransform } from "@/vision/skia/mesh";
 import type { PageSampler } from "@/vision/skia/sampler";
-import type { Quad, RgbaImage } from "@/vision/types";
 
+import { decodeCode, type DecodedCode } from "./decodeCode";
 import type { CodeCandidate } from "./findCodeCandidates";
-
-/** Fixed and without a time limit, so that a slow phone tries as hard as a fast one. */
-const DECODER_OPTIONS = { effort: 3, timeLimit: Infinity };
-
-export interface DecodedCode {
-  text: string;
-  /** The direction of the code's top edge, in quarter turns clockwise, from -2 to 2. */
-  quarterTurns: number;
-}
-
-function decodeCode(image: RgbaImage): DecodedCode | null {
-  let bounds: Quad | undefined;
-  let text: string;
-  try {
-    text = decodeQR(image, {
-      ...DECODER_OPTIONS,
-      pointsOnDetect: (points) => (bounds = points.bounds),
-    });
-  } catch {
-    // decodeQR throws if it finds no readable code.
-    return null;
-  }
-  if (!bounds) return null;
-  const [from, to] = bounds;
-  return { text, quarterTurns: Math.atan2(to.y - from.y, to.x - from.x) / (Math.PI / 2) };
-}
 
 /** A square with room for the quiet zone, and for the corners of a code at 45°. */
 function getCropRegion(overview: PageOverview, { box }: CodeCandidate): PageRegion {

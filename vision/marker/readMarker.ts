@@ -2,7 +2,8 @@ import { type Marker, parseMarker } from "@/rules/marker";
 import type { PageOverview } from "@/vision/pageOverview";
 import type { PageSampler } from "@/vision/skia/sampler";
 
-import { decodeCandidate, type DecodedCode } from "./decodeCandidate";
+import { decodeCandidate } from "./decodeCandidate";
+import type { DecodedCode } from "./decodeCode";
 import { findCodeCandidates } from "./findCodeCandidates";
 
 const MAX_CANDIDATE_COUNT = 6;
