@@ -14,6 +14,13 @@ interface ShadedArea {
   vertices: number[];
   /** The level of the paper around the area, relative to its own. */
   gain: number;
+  /** For each step that leads to a crisp edge, the coordinate of the farthest one. */
+  extents: Map<number, number>;
+}
+
+/** The coordinate of `vertex` on the axis that points in the direction of `step`. */
+function getCoordinate({ width }: GrayImage, vertex: number, step: number): number {
+  return Math.sign(step) * (Math.abs(step) === 1 ? vertex % width : Math.floor(vertex / width));
 }
 
 /** Marks with 1 the vertices that differ abruptly from a neighbour. */
@@ -58,6 +65,7 @@ function growArea(
   const steps = [-1, 1, -width, width];
   const vertices = [seed];
   const gains: number[] = [];
+  const extents = new Map<number, number>();
   let rimCount = 0;
   isVisited[seed] = 1;
   for (let position = 0; position < vertices.length; position++) {
@@ -71,15 +79,19 @@ function growArea(
         continue;
       }
       rimCount++;
-      if (isSuddenRise(levels, neighbor, step))
-        gains.push(data[neighbor + 2 * step] / data[neighbor]);
+      if (!isSuddenRise(levels, neighbor, step)) continue;
+      gains.push(data[neighbor + 2 * step] / data[neighbor]);
+      extents.set(
+        step,
+        Math.max(extents.get(step) ?? -Infinity, getCoordinate(levels, neighbor, step)),
+      );
     }
   }
   if (vertices.length < MIN_VERTEX_COUNT || gains.length <= MIN_CRISP_SHARE * rimCount) return null;
   // Direct sunlight casts crisp shadows too, but they enter from the border.
   if (vertices.some((vertex) => isNearBorder(levels, vertex))) return null;
   const gain = gains.sort((a, b) => a - b)[gains.length >> 1];
-  return gain > 1 && gain <= MAX_GAIN ? { vertices, gain } : null;
+  return gain > 1 && gain <= MAX_GAIN ? { vertices, gain, extents } : null;
 }
 
 /**
@@ -89,14 +101,15 @@ function growArea(
 function extendArea(
   levels: GrayImage,
   isSlope: Uint8Array,
-  { vertices }: ShadedArea,
+  { vertices, extents }: ShadedArea,
   maxDistance: number,
 ): void {
   for (const start of [...vertices]) {
     for (const step of [-1, 1, -levels.width, levels.width]) {
       const end = start + maxDistance * step;
       for (let vertex = start; vertex !== end && isSlope[vertex + step] === 1; vertex += step) {
-        if (isSuddenRise(levels, vertex, step)) break;
+        const isAtExtent = getCoordinate(levels, vertex, step) === extents.get(step);
+        if (isAtExtent || isSuddenRise(levels, vertex, step)) break;
         isSlope[vertex + step] = 0;
         vertices.push(vertex + step);
       }

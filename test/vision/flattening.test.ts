@@ -51,6 +51,16 @@ describe("the stored page", () => {
     expect(await sharp(page.thumbnail).metadata()).toMatchObject({ width: 283, height: 400 });
   });
 
+  test("shows every thin line in its thumbnail", async () => {
+    const lineYs = Array.from({ length: 20 }, (_, index) => 50 + 10.1 * index);
+    const draw = fillRectangles("#000", ...lineYs.map((y) => [35, y, 140, 0.2]));
+    const thumbnail = await decodeGray(
+      (await storeSheet({ layout: "blank", draw })).page.thumbnail,
+    );
+    const levels = lineYs.map((y) => getLevel(thumbnail, createBoxMm(100, y - 4, 10, 8), 0));
+    expect(Math.max(...levels)).toBeLessThan(220);
+  });
+
   test("is the whole frame, unstretched, if no edges are in view", async () => {
     const { reading, page } = await storeSheet({ layout: "table" }, { kind: "overfill" });
     expect(reading.corners).toBeNull();

@@ -67,9 +67,10 @@ export function scaleImage(skia: SkiaApi, image: SkImage, size: Size): SkImage {
     const surface = track(createSurface(skia, size));
     const paint = track(skia.Paint());
     paint.setBlendMode(BLEND_SOURCE);
-    const from = { x: 0, y: 0, ...getImageSize(image) };
-    const to = { x: 0, y: 0, width: size.width, height: size.height };
-    surface.getCanvas().drawImageRectOptions(image, from, to, FILTER_LINEAR, MIPMAP_NEAREST, paint);
+    const canvas = surface.getCanvas();
+    // drawImageRectOptions would ignore the mipmaps, because it constrains its source strictly.
+    canvas.scale(size.width / image.width(), size.height / image.height());
+    canvas.drawImageOptions(image, 0, 0, FILTER_LINEAR, MIPMAP_NEAREST, paint);
     return surface.makeImageSnapshot();
   });
 }
