@@ -1,8 +1,10 @@
 import { describe, expect, test } from "vitest";
 
 import { drawCode } from "@/dev/scenes/codes";
+import { HELD_OUT_FACES } from "@/dev/scenes/fonts";
 import { createRandom } from "@/dev/scenes/random";
 import { renderSheet } from "@/dev/scenes/sheet";
+import { drawText } from "@/dev/scenes/text";
 import { MARKER_TEXT, readSheet } from "@/test/support/pageScenes";
 
 const MARKER = { paperCode: "MTH7B2", pageNo: 4, pageCount: 12, bookletId: null };
@@ -18,6 +20,25 @@ describe("reading the marker", () => {
     ["on a page that overfills the frame", { position: { x: 150, y: 60 } }, { kind: "overfill" }],
   ])("reads a code that is %s", async (_description, code, scene) => {
     const reading = await readSheet({ marker: { text: MARKER_TEXT, ...code } }, scene);
+    expect(reading.marker).toEqual(MARKER);
+  });
+
+  test("reads a 16 mm code that is set into dense print", async () => {
+    const line = "Read every question and write the answer in the space that is given for it. ";
+    const reading = await readSheet({
+      layout: "blank",
+      marker: null,
+      draw(context, paper) {
+        for (let y = 20; y < 275; y += 4.4) {
+          drawText(context, line.repeat(2).slice(y % 15, 95), 15, y, {
+            face: HELD_OUT_FACES[0],
+            sizePt: 11,
+          });
+        }
+        const code = { text: MARKER_TEXT, sizeMm: 16, position: { x: 90, y: 140 } };
+        drawCode(context, createRandom(1, "code"), paper, code);
+      },
+    });
     expect(reading.marker).toEqual(MARKER);
   });
 

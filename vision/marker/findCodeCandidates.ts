@@ -9,10 +9,11 @@ const MIN_CODE_COVERAGE = 0.08;
 /** Of 255. */
 const MIN_CELL_COVERAGE = 9;
 /** A box grows while the next row or column has this share of its coverage. */
-const MIN_GROWTH_COVERAGE = 0.5;
-/** In cells. The upper bound is a 54 mm code. */
+const GROWTH_SHARE = 0.5;
+const STRICT_GROWTH_SHARE = 0.72;
+/** In cells. The upper bound is a 60 mm code. */
 const MIN_SIDE = 4;
-const MAX_SIDE = 18;
+const MAX_SIDE = 21;
 
 /** A part of the page that may hold a QR code. */
 export interface CodeCandidate {
@@ -35,18 +36,21 @@ function findSeedCells(ink: GrayImage): number[] {
   return seeds.sort((a, b) => data[b] - data[a] || a - b);
 }
 
-function growBox(ink: GrayImage, x: number, y: number): Box {
+function isOversized({ left, top, right, bottom }: Box): boolean {
+  return Math.max(right - left, bottom - top) > MAX_SIDE;
+}
+
+function growBox(ink: GrayImage, x: number, y: number, growthShare: number): Box {
   const box = { left: x - 1, top: y - 1, right: x + 2, bottom: y + 2 };
-  const minCoverage = MIN_GROWTH_COVERAGE * summarizeBox(ink, box).mean;
+  const minCoverage = growthShare * summarizeBox(ink, box).mean;
   const isInked = (left: number, top: number, right: number, bottom: number) =>
     summarizeBox(ink, { left, top, right, bottom }).mean >= minCoverage;
 
   let previousArea = 0;
   for (;;) {
-    const width = box.right - box.left;
-    const height = box.bottom - box.top;
-    if (width * height === previousArea || Math.max(width, height) >= MAX_SIDE) return box;
-    previousArea = width * height;
+    const area = (box.right - box.left) * (box.bottom - box.top);
+    if (area === previousArea || isOversized(box)) return box;
+    previousArea = area;
     if (isInked(box.left - 1, box.top, box.left, box.bottom)) box.left--;
     if (isInked(box.left, box.top - 1, box.right, box.top)) box.top--;
     if (isInked(box.right, box.top, box.right + 1, box.bottom)) box.right++;
@@ -82,11 +86,17 @@ export function findCodeCandidates(ink: GrayImage): CodeCandidate[] {
   const candidates: CodeCandidate[] = [];
   for (const seed of findSeedCells(ink)) {
     if (isClaimed[seed]) continue;
-    const box = growBox(ink, seed % width, Math.floor(seed / width));
+    const [seedX, seedY] = [seed % width, Math.floor(seed / width)];
+    const box = growBox(ink, seedX, seedY, GROWTH_SHARE);
     for (let y = Math.max(0, box.top); y < Math.min(height, box.bottom); y++) {
       isClaimed.fill(1, y * width + Math.max(0, box.left), y * width + Math.min(width, box.right));
     }
-    candidates.push(createCandidate(ink, box));
+    // A box that spread into dense print may have started in a code that is only a little darker.
+    const codeBox = isOversized(box) ? growBox(ink, seedX, seedY, STRICT_GROWTH_SHARE) : box;
+    const seedBox = { left: seedX, top: seedY, right: seedX + 1, bottom: seedY + 1 };
+    candidates.push(
+      createCandidate(ink, isOversized(codeBox) ? padBox(seedBox, MIN_SIDE) : codeBox),
+    );
   }
   return candidates
     .filter(({ coverage }) => coverage >= MIN_CODE_COVERAGE)
