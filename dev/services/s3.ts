@@ -1,4 +1,5 @@
 import { randomBytes } from "node:crypto";
+import { Readable } from "node:stream";
 
 import { AwsClient } from "aws4fetch";
 
@@ -34,7 +35,9 @@ export async function createTemporaryBucket(serverUrl: string): Promise<Temporar
     settings,
     async drop() {
       const storage = createS3Storage(settings);
-      for await (const { key } of storage.list()) await storage.delete(key);
+      await Readable.from(storage.list()).forEach(({ key }) => storage.delete(key), {
+        concurrency: 16,
+      });
       await sendBucketRequest("DELETE");
     },
   };

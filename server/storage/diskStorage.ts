@@ -9,6 +9,7 @@ import {
   MissingObjectError,
   type StoredObject,
 } from "./mediaStorage";
+import { syncDirectory } from "./syncDirectory";
 import { throwStorageUnavailable, writeSource } from "./writeSource";
 
 const STAGING_DIRECTORY_NAME = ".staging";
@@ -23,17 +24,6 @@ function isNotFound(error: unknown): boolean {
 
 function ignoreNotFound(error: unknown): null {
   return isNotFound(error) ? null : throwStorageUnavailable(error);
-}
-
-async function syncDirectory(directory: string): Promise<void> {
-  // Windows cannot flush a directory; NTFS journals the rename instead.
-  if (process.platform === "win32") return;
-  const handle = await open(directory, "r");
-  try {
-    await handle.sync();
-  } finally {
-    await handle.close();
-  }
 }
 
 /** Stores each object as a file under `rootDirectory`, which is created only here, at start. */
@@ -69,7 +59,7 @@ export async function openDiskStorage(rootDirectory: string): Promise<MediaStora
     const entries = await readdir(directory, { withFileTypes: true }).catch(
       throwStorageUnavailable,
     );
-    for (const entry of entries) {
+    for (const entry of entries.sort((a, b) => (a.name < b.name ? -1 : 1))) {
       const key = prefix + entry.name;
       // Skips the staging directory and a volume's lost+found.
       if (!isValidKey(key)) continue;

@@ -16,6 +16,7 @@ export interface MediaStorage {
   read(key: string): Promise<Buffer>;
   /** Succeeds if `key` does not exist. */
   delete(key: string): Promise<void>;
+  /** Keys that share a prefix are adjacent. */
   list(): AsyncIterable<StoredObject>;
   checkHealth(): Promise<void>;
   /** Deletes the partial data of uploads whose process was killed. */
