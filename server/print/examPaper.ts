@@ -11,13 +11,17 @@ import {
   type Size,
   transformBox,
 } from "./geometry";
+import { exceedsInflatedSize } from "./inflatedSize";
 import { findInkBounds } from "./inkBounds";
 import { type ImportedPage, importPages } from "./pageImport";
-import { appendPage, type Drawing, savePages } from "./pdfForms";
+import { appendPage, type Drawing, type PageContent, savePages } from "./pdfForms";
 import { renderPdfPages, RenderTimeoutError } from "./pdfRendering";
 import { getContentBox, SHEET_SIZES } from "./sheetLayout";
 
 export const MAX_PAPER_BYTES = 30 * 1024 * 1024;
+const MAX_INFLATED_BYTES = 64 * 1024 * 1024;
+const TOO_COMPLEX_MESSAGE =
+  "This PDF is too complex to prepare. Export it again with smaller or simpler pictures.";
 /** About 0.5 mm a pixel on A4. */
 const INK_DETECTION_PIXELS = 600;
 /** ISO 32000 puts the end-of-file comment on the last line. Viewers allow this much after it. */
@@ -35,11 +39,6 @@ export interface PreparedPaper {
   shrunkPageNos: number[];
 }
 
-interface PortraitPage {
-  size: Size;
-  drawings: Drawing[];
-}
-
 async function loadSource(bytes: Buffer): Promise<PDFDocument> {
   if (!bytes.subarray(0, 1024).includes("%PDF-")) {
     throw new PaperRefusedError("This file is not a PDF. Save or export the paper as a PDF first.");
@@ -47,6 +46,10 @@ async function loadSource(bytes: Buffer): Promise<PDFDocument> {
   // pdf-lib would recover the first part of a truncated file and silently drop the rest.
   if (!bytes.subarray(-MAX_TRAILING_BYTES).includes("%%EOF")) {
     throw new Error("The PDF has no end-of-file comment");
+  }
+
+  if (await exceedsInflatedSize(bytes, MAX_INFLATED_BYTES)) {
+    throw new PaperRefusedError(TOO_COMPLEX_MESSAGE);
   }
 
   const source = await PDFDocument.load(bytes, { ignoreEncryption: true, updateMetadata: false });
@@ -67,12 +70,7 @@ async function loadSource(bytes: Buffer): Promise<PDFDocument> {
 }
 
 /** Returns the page as a viewer shows it. A landscape page is turned, as a printer would turn it. */
-function orientPage({
-  form,
-  appearances,
-  visibleBox,
-  rotationDegrees,
-}: ImportedPage): PortraitPage {
+function orientPage({ form, appearances, visibleBox, rotationDegrees }: ImportedPage): PageContent {
   const shown = getBoxSize(transformBox(visibleBox, createRotation(visibleBox, rotationDegrees)));
   const isLandscape = shown.width > shown.height;
   const rotation = createRotation(visibleBox, rotationDegrees - (isLandscape ? 90 : 0));
@@ -153,9 +151,7 @@ export async function preparePaper(bytes: Buffer): Promise<PreparedPaper> {
   } catch (error) {
     if (error instanceof PaperRefusedError) throw error;
     if (error instanceof RenderTimeoutError) {
-      throw new PaperRefusedError(
-        "This PDF is too complex to prepare. Export it again with smaller or simpler pictures.",
-      );
+      throw new PaperRefusedError(TOO_COMPLEX_MESSAGE);
     }
     throw new PaperRefusedError(
       "This PDF is damaged and cannot be opened. Export it again from the original document.",

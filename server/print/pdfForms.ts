@@ -4,11 +4,16 @@ import { type PDFDocument, PDFName, PDFPageLeaf, type PDFRef } from "@cantoo/pdf
 
 import type { Box, Matrix, Size } from "./geometry";
 
-/** A form XObject and its position on a page. */
+/** A form or image XObject, and its position on a page. */
 export interface Drawing {
   form: PDFRef;
   /** Outermost first, so the last one is applied to the form first. */
   matrices: Matrix[];
+}
+
+export interface PageContent {
+  size: Size;
+  drawings: Drawing[];
 }
 
 /** Registers a form XObject: graphics that are stored once, however many pages show them. */

@@ -48,7 +48,7 @@ export function createTextLabel(
   searchFont: PDFFont,
 ): TextLabel {
   const searchText =
-    `/Span <</ActualText ${PDFHexString.fromText(text)}>> BDC ` +
+    `/Span <</ActualText ${PDFHexString.fromText(text.replace(/\p{Bidi_Control}/gu, ""))}>> BDC ` +
     `BT 3 Tr /Search ${UNITS_PER_EM} Tf (x) Tj ET EMC`;
   const operators = ["0 g", ...glyphs.map(formatGlyph), searchText].join("\n");
   const box = {

@@ -1,3 +1,5 @@
+import { deflateSync } from "node:zlib";
+
 import { degrees, PDFDocument, PDFName, type PDFPage } from "@cantoo/pdf-lib";
 import { describe, expect, test } from "vitest";
 
@@ -21,8 +23,11 @@ async function createPdf(drawPage: (page: PDFPage) => void, size = A4): Promise<
   return Buffer.from(await document.save({ useObjectStreams: false }));
 }
 
-function setContent(page: PDFPage, operators: string): void {
-  page.node.set(PDFName.Contents, page.doc.context.register(page.doc.context.stream(operators)));
+function setContent(page: PDFPage, content: string | Uint8Array, filter?: string): void {
+  page.node.set(
+    PDFName.Contents,
+    page.doc.context.register(page.doc.context.stream(content, { Filter: filter })),
+  );
 }
 
 async function stampPdf(source: Buffer): Promise<Uint8Array> {
@@ -154,16 +159,16 @@ test.for<[string, () => Promise<Buffer>, string]>([
   ["only a header and a trailer", async () => Buffer.from("%PDF-1.7\ngarbage\n%%EOF"), "damaged"],
   [
     "corrupt inside a page",
+    () => createPdf((page) => setContent(page, "not deflate data", "FlateDecode")),
+    "damaged",
+  ],
+  [
+    "small but inflates beyond the limit",
     () =>
       createPdf((page) =>
-        page.node.set(
-          PDFName.Contents,
-          page.doc.context.register(
-            page.doc.context.stream("not deflate data", { Filter: "FlateDecode" }),
-          ),
-        ),
+        setContent(page, deflateSync(Buffer.alloc(65 * 2 ** 20, " "), { level: 1 }), "FlateDecode"),
       ),
-    "damaged",
+    "too complex",
   ],
   ["65 pages long", () => createSamplePaper(65), "has 65 pages, and an exam can have at most 64"],
   ["empty", async () => Buffer.alloc(0), "not a PDF"],

@@ -81,6 +81,14 @@ test.for<[string, (school: OfficeSchool) => Promise<unknown>]>([
   }
 });
 
+test("a form that is refused for another field asks for the PDF again", async ({ school }) => {
+  const response = await school.postForm(`${school.examPath}/edit`, {
+    ...(await createPdfFields(1)),
+    title: "",
+  });
+  expect(response.getText()).toContain("Choose 数学.pdf again");
+});
+
 test("a frozen exam accepts a corrected PDF of the same length", async ({ school }) => {
   await school.uploadPage(1, 1);
   expect((await school.postForm(`${school.examPath}/edit`, await createPdfFields(3))).status).toBe(

@@ -115,6 +115,15 @@ test("only this class's rows are taken from a list of the whole school", async (
   expect(await parseRows("Class,Name\n7A,Ann Ray\n7b,Tom Lee")).toEqual([[null, "Tom Lee", null]]);
 });
 
+test("the notes say what was read and what was left out", async () => {
+  const { notes } = await parseRoster("Class list\nName,Gender\nAnn Ray,F", "7B");
+  expect(notes).toEqual([
+    "Read “Name”.",
+    "Left out “Gender”.",
+    "Skipped 1 row above the headings.",
+  ]);
+});
+
 test("the notes warn of a list that names another class", async () => {
   const { notes } = await parseRoster("Class,Name\n9C,Ann Ray", "7B");
   expect(notes).toContain("The list says “9C”. Check that it is the list for 7B.");

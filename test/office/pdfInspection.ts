@@ -1,6 +1,6 @@
 import { PDFDict, PDFDocument, PDFName, PDFRawStream } from "@cantoo/pdf-lib";
 import { PDFiumLibrary } from "@hyzyla/pdfium";
-import decodeQR from "qr/decode.js";
+import { decodeQR } from "qr/decode.js";
 import sharp from "sharp";
 
 import { type RenderedPage, renderPdfPages } from "@/server/print/pdfRendering";
@@ -43,9 +43,7 @@ export async function listMarkers(pdf: Uint8Array, longSidePixels?: number): Pro
 export async function listPageTexts(pdf: Uint8Array): Promise<string[]> {
   const library = await PDFiumLibrary.init();
   const document = await library.loadDocument(pdf);
-  const texts = [...document.pages()].map((page) =>
-    page.getText().replace(/\p{Bidi_Control}/gu, ""),
-  );
+  const texts = [...document.pages()].map((page) => page.getText());
   library.destroy();
   return texts;
 }

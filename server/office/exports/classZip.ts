@@ -15,20 +15,20 @@ export const REPORT_FILE_NAME = "Missing, flagged and absent.csv";
 /** Without a Unix mode, Info-ZIP reads file names in a DOS code page despite the UTF-8 flag. */
 const FILE_MODE = 0o644;
 
-/** Resolves once the reader has taken the entry. JPEG data does not compress, so it is stored. */
+/** Waits until the reader has taken the previous entry. JPEG data is stored, not compressed. */
 async function writeEntry(zip: ZipStream, name: string, bytes: Uint8Array): Promise<void> {
+  if (zip.writableNeedDrain) await once(zip, "drain");
   const content = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
   await new Promise<void>((resolve, reject) => {
     zip.entry(content, { name, store: true, mode: FILE_MODE }, (error) =>
       error ? reject(error) : resolve(),
     );
   });
-  if (zip.writableNeedDrain) await once(zip, "drain");
 }
 
 /**
- * Streams a PDF for each student who has pages, and the report. A PDF is built only once the reader
- * has taken the one before, so memory does not grow with the class.
+ * Streams a PDF for each student who has pages, and the report. Each PDF is built while the reader
+ * takes the one before, so memory does not grow with the class.
  */
 export function createClassZip(
   storage: MediaStorage,

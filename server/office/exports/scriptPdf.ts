@@ -1,4 +1,4 @@
-import { grayscale, PDFDocument, type PDFPage, StandardFonts } from "@cantoo/pdf-lib";
+import { PDFDocument, StandardFonts } from "@cantoo/pdf-lib";
 
 import { formatPageRanges } from "@/rules/pageRanges";
 import { isExtraSheet, needsCheck } from "@/rules/status";
@@ -12,6 +12,14 @@ import {
 import type { StoredScript } from "@/server/office/scripts/scriptStore";
 import { pluralise } from "@/server/office/wording";
 import type { SessionCapture } from "@/server/pages/sessionCaptures";
+import { createPlacement } from "@/server/print/geometry";
+import {
+  appendPage,
+  createForm,
+  type Drawing,
+  type PageContent,
+  savePages,
+} from "@/server/print/pdfForms";
 import { SHEET_SIZES } from "@/server/print/sheetLayout";
 import { type MediaStorage, MissingObjectError } from "@/server/storage/mediaStorage";
 
@@ -20,6 +28,8 @@ import { embedJpeg } from "./jpegEmbedding";
 const LABEL_HEIGHT = 26;
 const LABEL_FONT_SIZE = 11;
 const LABEL_PADDING = 14;
+const LABEL_BASELINE = 9;
+const BLANK_PAGE: PageContent = { size: SHEET_SIZES.a4, drawings: [] };
 
 function getPageLabel(page: ScriptCapture, pages: readonly ScriptCapture[]): string | null {
   const position = describeVersion(page, pages);
@@ -28,17 +38,37 @@ function getPageLabel(page: ScriptCapture, pages: readonly ScriptCapture[]): str
   return isDuplicate || isExtraSheet(page) ? position : null;
 }
 
-/** Extends the page upwards, so that a label never covers the student's writing. */
-function addLabel(page: PDFPage, text: string): void {
-  const { width, height } = page.getSize();
-  const font = page.doc.embedStandardFont(StandardFonts.HelveticaBold);
-  const size = Math.min(
+/** A dark strip with white text, whose bottom edge is at `y`. */
+function createLabel(document: PDFDocument, text: string, width: number, y: number): Drawing {
+  const font = document.embedStandardFont(StandardFonts.HelveticaBold);
+  const fontSize = Math.min(
     LABEL_FONT_SIZE,
     (width - 2 * LABEL_PADDING) / font.widthOfTextAtSize(text, 1),
   );
-  page.setHeight(height + LABEL_HEIGHT);
-  page.drawRectangle({ x: 0, y: height, width, height: LABEL_HEIGHT, color: grayscale(0.15) });
-  page.drawText(text, { x: LABEL_PADDING, y: height + 9, size, font, color: grayscale(1) });
+  const operators =
+    `0.15 g 0 0 ${width} ${LABEL_HEIGHT} re f 1 g ` +
+    `BT /Label ${fontSize} Tf ${LABEL_PADDING} ${LABEL_BASELINE} Td ${font.encodeText(text)} Tj ET`;
+  const box = { left: 0, bottom: 0, right: width, top: LABEL_HEIGHT };
+  return {
+    form: createForm(document, box, operators, { Label: font.ref }),
+    matrices: [createPlacement(0, y, 1)],
+  };
+}
+
+/** Labels extend the page upwards, so they never cover the student's writing. */
+function appendLabelledPage(
+  document: PDFDocument,
+  { size, drawings }: PageContent,
+  labels: readonly string[],
+): void {
+  const { width, height } = size;
+  const strips = labels.map((text, index) =>
+    createLabel(document, text, width, height + index * LABEL_HEIGHT),
+  );
+  appendPage(document, { width, height: height + labels.length * LABEL_HEIGHT }, [
+    ...drawings,
+    ...strips,
+  ]);
 }
 
 /** One lost object must not stop the export of a whole class. */
@@ -54,12 +84,18 @@ async function readImage(
   }
 }
 
-async function addImagePage(document: PDFDocument, jpeg: Buffer): Promise<PDFPage> {
+async function createImagePage(document: PDFDocument, jpeg: Buffer): Promise<PageContent> {
   const image = await embedJpeg(document, jpeg);
-  const { width, height } = image.scaleToFit(SHEET_SIZES.a4.height, SHEET_SIZES.a4.height);
-  const page = document.addPage([width, height]);
-  page.drawImage(image, { width, height });
-  return page;
+  const size = image.scaleToFit(SHEET_SIZES.a4.height, SHEET_SIZES.a4.height);
+  return {
+    size,
+    drawings: [{ form: image.ref, matrices: [[size.width, 0, 0, size.height, 0, 0]] }],
+  };
+}
+
+function describeMissingPages(pageNos: readonly number[]): string | null {
+  if (pageNos.length === 0) return null;
+  return `Incomplete script · Missing ${pluralise(pageNos.length, "page")} ${formatPageRanges(pageNos)}`;
 }
 
 /** One PDF page for each active page, with the stored JPEG embedded byte for byte. */
@@ -72,18 +108,13 @@ export async function createScriptPdf(
 
   for (const [index, page] of pages.entries()) {
     const jpeg = images[index];
-    const pdfPage = jpeg ? await addImagePage(document, jpeg) : document.addPage();
-    const label = jpeg
-      ? getPageLabel(page, pages)
-      : `${describePosition(page)} was received, but its image cannot be found. Tell Sheaf’s operator.`;
-    if (label) addLabel(pdfPage, label);
+    const labels = [
+      jpeg
+        ? getPageLabel(page, pages)
+        : `${describePosition(page)} was received, but its image cannot be found. Tell Sheaf’s operator.`,
+      index === 0 ? describeMissingPages(progress.missingPageNos) : null,
+    ].filter((label) => label !== null);
+    appendLabelledPage(document, jpeg ? await createImagePage(document, jpeg) : BLANK_PAGE, labels);
   }
-  const { missingPageNos } = progress;
-  if (missingPageNos.length > 0) {
-    addLabel(
-      document.getPage(0),
-      `Incomplete script · Missing ${pluralise(missingPageNos.length, "page")} ${formatPageRanges(missingPageNos)}`,
-    );
-  }
-  return document.save({ useObjectStreams: false, objectsPerTick: Infinity });
+  return savePages(document);
 }

@@ -1,6 +1,6 @@
 import type { z } from "zod";
 
-import { formatList } from "@/server/office/wording";
+import { formatCount, formatList } from "@/server/office/wording";
 
 import type { ListField } from "./headings";
 import { assertNoProblems, createImportError, type ImportProblem } from "./importError";
@@ -113,7 +113,12 @@ function describeLayout({ table, header, columns }: TableLayout): string[] {
     );
   const sheet = table.sheetName === null ? "" : ` from the sheet ${quoteValue(table.sheetName)}`;
   const unused = listHeadings(false);
-  return [`Read ${listHeadings(true)}${sheet}.`, ...(unused ? [`Left out ${unused}.`] : [])];
+  const titleRowCount = table.rows.indexOf(header);
+  return [
+    `Read ${listHeadings(true)}${sheet}.`,
+    unused !== "" && `Left out ${unused}.`,
+    titleRowCount > 0 && `Skipped ${formatCount(titleRowCount, "row")} above the headings.`,
+  ].filter((note) => note !== false);
 }
 
 /** Finds the list in `source` and returns its cells by field. Rejects with an `ImportError`. */

@@ -1,6 +1,6 @@
 import { MAX_NAME_LENGTH } from "@/server/office/fields";
 import type { FormState } from "@/server/office/http/formValues";
-import { describeSizeLimit } from "@/server/office/http/uploads";
+import { describeSizeLimit, UploadedFile } from "@/server/office/http/uploads";
 import { type Html, html, type HtmlValue } from "@/server/web/html";
 
 interface FieldOptions {
@@ -85,9 +85,15 @@ export function renderFileInput(
   form: FormState,
   options: FieldOptions & { accept: string; maxBytes: number },
 ): Html {
-  const { accept, maxBytes } = options;
+  const { name, accept, maxBytes } = options;
+  // A browser never fills a file input again, so a chosen file would be lost without notice.
+  const file = form.values[name];
+  const reminder =
+    file instanceof UploadedFile
+      ? `Choose ${file.fileName} again: it has not been saved.`
+      : undefined;
   return renderField(
-    form,
+    { ...form, errors: { [name]: form.errors[name] ?? reminder } },
     options,
     (attributes) =>
       html`<input
