@@ -36,7 +36,10 @@ export const pageRoutes: FastifyPluginAsyncZod<{ ports: ServerPorts }> = async (
       const pages = (await listSessionCaptures(db, sessionId))
         .filter((capture) => capture.studentId === studentId)
         .map((capture) => ({
-          ...toRemotePage(capture, capture.isChecked),
+          ...toRemotePage(
+            { ...capture, capturedAt: capture.capturedAt.toISOString() },
+            capture.isChecked,
+          ),
           isActive: capture.isActive,
         }));
       return { pages };

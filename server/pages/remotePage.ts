@@ -1,22 +1,10 @@
 import type { RemotePage } from "@/contract/pages";
 
-import type { CaptureRow } from "./sessionCaptures";
-
-export const REMOTE_PAGE_COLUMNS = [
-  "id",
-  "pageNo",
-  "sha256",
-  "flags",
-  "paperCodeRead",
-  "bookletId",
-  "capturedAt",
-] as const;
-
+/** Copies only the fields that phones may see. */
 export function toRemotePage(
-  capture: Pick<CaptureRow, (typeof REMOTE_PAGE_COLUMNS)[number]>,
+  capture: Omit<RemotePage, "isChecked">,
   isChecked: boolean,
 ): RemotePage {
-  const { id, pageNo, sha256, flags, paperCodeRead, bookletId } = capture;
-  const capturedAt = capture.capturedAt.toISOString();
+  const { id, pageNo, sha256, flags, paperCodeRead, bookletId, capturedAt } = capture;
   return { id, pageNo, sha256, flags, isChecked, paperCodeRead, bookletId, capturedAt };
 }

@@ -1,18 +1,34 @@
+import { sql } from "kysely";
+
 import type { PageMark } from "@/contract/pages";
 import type { RemoteSession } from "@/contract/sessions";
 import { deriveProgress } from "@/rules/status";
 import { groupBy } from "@/server/collections";
 import type { Database } from "@/server/db/tables";
-import { REMOTE_PAGE_COLUMNS, toRemotePage } from "@/server/pages/remotePage";
-import { type CaptureRow, deriveCaptureSets } from "@/server/pages/sessionCaptures";
+import { toRemotePage } from "@/server/pages/remotePage";
+import { deriveCaptureSets } from "@/server/pages/sessionCaptures";
 
 import type { SessionRoster } from "./sessionRosters";
 
-const CAPTURE_COLUMNS = [...REMOTE_PAGE_COLUMNS, "sessionId", "studentId", "supersedes"] as const;
+// Parsing and formatting thousands of dates in Node would take a sixth of the request's time.
+const CAPTURED_AT_ISO = sql<string>`to_char(captured_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
+function listCaptures(db: Database, sessionIds: readonly string[]) {
+  return db
+    .selectFrom("captures")
+    .select(["id", "sessionId", "studentId", "supersedes"])
+    .select(["pageNo", "sha256", "flags", "paperCodeRead", "bookletId"])
+    .select(CAPTURED_AT_ISO.as("capturedAt"))
+    .where("sessionId", "in", sessionIds)
+    .orderBy("pageNo")
+    .orderBy("receivedAt")
+    .orderBy("id")
+    .execute();
+}
 
 function buildRemoteSession(
   roster: SessionRoster,
-  captures: readonly Pick<CaptureRow, (typeof CAPTURE_COLUMNS)[number]>[],
+  captures: Awaited<ReturnType<typeof listCaptures>>,
   marks: readonly { captureId: string; mark: PageMark }[],
 ): RemoteSession {
   const { inactiveIds, checkedIds } = deriveCaptureSets(captures, marks);
@@ -55,14 +71,7 @@ export async function loadRemoteSessions(
   if (rosters.length === 0) return [];
 
   const sessionIds = rosters.map(({ id }) => id);
-  const captures = await db
-    .selectFrom("captures")
-    .select(CAPTURE_COLUMNS)
-    .where("sessionId", "in", sessionIds)
-    .orderBy("pageNo")
-    .orderBy("receivedAt")
-    .orderBy("id")
-    .execute();
+  const captures = await listCaptures(db, sessionIds);
   const marks = await db
     .selectFrom("pageMarks")
     .select(["sessionId", "captureId", "mark"])

@@ -53,6 +53,9 @@ async function* inspectImage(file: AsyncIterable<Buffer>): AsyncGenerator<Buffer
 
 /** Yields the image's chunks and returns all parts, which may come in any order. */
 async function* readParts(request: FastifyRequest): AsyncGenerator<Buffer, ReceivedUpload> {
+  // The parser would wait forever for a request that closed while it was being authorised.
+  if (request.raw.destroyed) throw new RefusalError("invalid_request", "The connection closed");
+
   const textParts = new Map<string, unknown>();
   let image: ReceivedImage | undefined;
   try {

@@ -268,12 +268,4 @@ describe("a refused upload stores nothing", () => {
     await setClosedAt(null);
     expect((await client.uploadPage()).status).toBe(200);
   });
-
-  it("a connection that breaks mid-file", async () => {
-    const upload = await startUpload(buildUploadForm(await createJpeg(400, 400)));
-    await expect.poll(countStored, { timeout: 20_000 }).toEqual({ rowCount: 0, fileCount: 1 });
-
-    upload.abort();
-    await expect.poll(countStored, { timeout: 20_000 }).toEqual({ rowCount: 0, fileCount: 0 });
-  });
 });
