@@ -14,7 +14,8 @@ import { useAccount, useStudent } from "@/contexts/AccountContext";
 import { useAnnouncement } from "@/contexts/useAnnouncement";
 import { useAsyncValue } from "@/contexts/useAsyncValue";
 import type { SourcePhoto } from "@/offline/views";
-import { getFrameCorners, isValidCrop, moveCorner } from "@/utils/cropCorners";
+import { isValidCrop, moveCorner } from "@/utils/cropCorners";
+import { createFrameGeometry } from "@/vision/pageGeometry";
 import type { Quad } from "@/vision/types";
 
 const INVALID_CROP_TEXT = "That is not a page outline.";
@@ -50,7 +51,7 @@ export function AdjustCornersScreen({ navigation, route }: RootScreenProps<"Adju
 }
 
 function CropForm({ photo, onSave }: { photo: SourcePhoto; onSave(corners: Quad): Promise<void> }) {
-  const [initialCorners] = useState(() => photo.corners ?? getFrameCorners(photo));
+  const [initialCorners] = useState(() => photo.corners ?? createFrameGeometry(photo).corners);
   const [corners, setCorners] = useState(initialCorners);
   const { isBusy, runOperation } = useOperation();
   const isValid = isValidCrop(corners, photo);

@@ -5,8 +5,7 @@ import Svg, { Path } from "react-native-svg";
 
 import { useTheme } from "@/contexts/ThemeContext";
 import type { SourcePhoto } from "@/offline/views";
-import type { Size } from "@/utils/cropCorners";
-import type { Point, Quad } from "@/vision/types";
+import type { Point, Quad, Size } from "@/vision/types";
 
 import { CornerHandle, HANDLE_SIZE } from "./CornerHandle";
 import { Magnifier } from "./Magnifier";

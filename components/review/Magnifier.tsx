@@ -2,8 +2,7 @@ import { Image } from "expo-image";
 import { View } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
-import type { Size } from "@/utils/cropCorners";
-import type { Point } from "@/vision/types";
+import type { Point, Size } from "@/vision/types";
 
 const DIAMETER = 112;
 const ZOOM = 3;

@@ -1,9 +1,10 @@
 import { describe, expect, it } from "vitest";
 
-import { getFrameCorners, isValidCrop, moveCorner } from "@/utils/cropCorners";
+import { isValidCrop, moveCorner } from "@/utils/cropCorners";
+import { createFrameGeometry } from "@/vision/pageGeometry";
 
 const FRAME = { width: 300, height: 400 };
-const CORNERS = getFrameCorners(FRAME);
+const CORNERS = createFrameGeometry(FRAME).corners;
 const [TOP_LEFT, TOP_RIGHT, BOTTOM_RIGHT, BOTTOM_LEFT] = CORNERS;
 
 it("moveCorner clamps the corner to the frame", () => {
