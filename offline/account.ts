@@ -38,14 +38,14 @@ export async function openAccount(
   });
   await loadModel(context);
 
-  const { model, ports, repository, writeLock } = context;
+  const { model, ports, repository } = context;
   const renderer = new PageRenderer(context);
   const images = new ImageLoader(context, renderer);
   const queue = new UploadQueue(context, () => void sync.syncSessionList());
   const sync: SessionSync = new SessionSync(context, queue);
 
   function runChecks(): void {
-    writeLock.runExclusive(() => context.checkFreeBytes()).catch(ignoreError);
+    context.checkFreeBytes().catch(ignoreError);
     discardInactiveDamagedPages(context).catch(ignoreError);
     if (device.status.getState().isOnline) void sync.syncSessionList();
   }

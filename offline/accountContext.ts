@@ -1,7 +1,7 @@
 import { LOW_STORAGE_BYTES, RESERVED_STORAGE_BYTES } from "@/rules/retention";
 
 import { ApiError, type RequestContext } from "./api";
-import { ignoreError, type Mutex } from "./async";
+import { ignoreError, type Mutex, type Priority } from "./async";
 import type { DeviceStatusStore } from "./deviceStatus";
 import { AccountModel } from "./model/accountModel";
 import type { OfflinePorts } from "./ports";
@@ -17,6 +17,8 @@ export interface DeviceContext {
   database: Database;
   /** Held from reading the state that a change depends on until that change is committed. */
   writeLock: Mutex;
+  /** Spans accounts, because a render can outlive a sign-out and its owner can sign in again. */
+  renderLock: Mutex;
   cleaner: StorageCleaner;
   status: DeviceStatusStore;
 }
@@ -99,34 +101,73 @@ export class AccountContext {
    * Rejects with an `OperationError`, having changed nothing. Needs the write lock.
    */
   async commitChanges({ newFiles = [], deletedPaths = [], ...rows }: Changes): Promise<void> {
-    try {
-      for (const { path, bytes } of newFiles) await this.ports.files.writeFile(path, bytes);
+    await this.deleteFilesOnFailure(newFiles, async () => {
+      await this.writeFiles(newFiles);
       await this.repository.saveChanges(rows);
-    } catch (cause) {
-      const error = await this.createStorageError(cause);
-      await this.deleteFiles(newFiles.map((file) => file.path));
-      throw error;
-    }
+    });
     this.model.applyChanges(rows);
     this.model.publishState();
     await this.deleteFiles(deletedPaths);
   }
 
-  /** Updates `isStorageLow`, after giving up original photos if that helps. Needs the write lock. */
+  /**
+   * Writes `newFiles` before taking the write lock, so that a large file delays nobody. `commit`
+   * then runs under the lock. The files are deleted if it fails or resolves to null.
+   */
+  writeFilesAndCommit<Result>(
+    newFiles: NewFile[],
+    priority: Priority,
+    commit: () => Promise<Result>,
+  ): Promise<Result> {
+    const paths = newFiles.map((file) => file.path);
+    return this.device.cleaner.protectPaths(paths, async () => {
+      await this.deleteFilesOnFailure(newFiles, () => this.writeFiles(newFiles));
+      try {
+        const result = await this.writeLock.runExclusive(commit, priority);
+        if (result === null) await this.deleteFiles(paths);
+        return result;
+      } catch (error) {
+        // Any other error may come from a store subscriber, after the rows were committed.
+        if (error instanceof OperationError) await this.deleteFiles(paths);
+        throw error;
+      }
+    });
+  }
+
+  /** Updates `isStorageLow`, after giving up original photos if that helps. */
   async checkFreeBytes(): Promise<number> {
     let freeBytes = await this.ports.files.getFreeBytes();
     if (freeBytes < LOW_STORAGE_BYTES) {
-      await this.device.cleaner.evictPhotos().catch(ignoreError);
+      await this.evictPhotos();
       freeBytes = await this.ports.files.getFreeBytes();
     }
     this.model.publishState({ isStorageLow: freeBytes < LOW_STORAGE_BYTES });
     return freeBytes;
   }
 
+  /** Never rejects. */
+  evictPhotos(): Promise<void> {
+    return this.writeLock.runExclusive(() => this.device.cleaner.evictPhotos()).catch(ignoreError);
+  }
+
   async createStorageError(cause: unknown): Promise<OperationError> {
     const freeBytes = await this.ports.files.getFreeBytes().catch(() => Infinity);
     const reason = freeBytes < RESERVED_STORAGE_BYTES ? "storage_full" : "storage_failed";
     return new OperationError(reason, `A write failed with ${freeBytes} bytes free`, { cause });
+  }
+
+  private async writeFiles(files: NewFile[]): Promise<void> {
+    for (const { path, bytes } of files) await this.ports.files.writeFile(path, bytes);
+  }
+
+  private async deleteFilesOnFailure(files: NewFile[], task: () => Promise<void>): Promise<void> {
+    try {
+      await task();
+    } catch (cause) {
+      const error = await this.createStorageError(cause);
+      await this.deleteFiles(files.map((file) => file.path));
+      throw error;
+    }
   }
 
   /** A file that cannot be deleted now is left to the orphan sweep. */

@@ -48,7 +48,7 @@ export function createSheafClient(ports: OfflinePorts): SheafClient {
       const database = new Database(await ports.openDatabase());
       const writeLock = new Mutex();
       const cleaner = new StorageCleaner(ports, database, writeLock);
-      device = { ports, database, writeLock, cleaner, status };
+      device = { ports, database, writeLock, renderLock: new Mutex(), cleaner, status };
     }
     return device;
   }

@@ -1,5 +1,5 @@
 import type { AccountContext } from "@/offline/accountContext";
-import { ignoreError, Mutex } from "@/offline/async";
+import { ignoreError } from "@/offline/async";
 import type { LocalPage } from "@/offline/model/localPage";
 import { type AcceptedShotRow, isAcceptedShot } from "@/offline/storage/rows";
 import { OperationError } from "@/offline/types";
@@ -18,7 +18,6 @@ const MAX_OPEN_PHOTOS = 1;
 
 /** Turns accepted shots into captures, one at a time. A shot stays on disk until that succeeds. */
 export class PageRenderer {
-  private readonly mutex = new Mutex();
   private readonly renders = new Map<string, Promise<void>>();
   private readonly openPhotos = new Map<string, Photo>();
   private readonly failureCounts = new Map<string, number>();
@@ -39,7 +38,7 @@ export class PageRenderer {
     if (!this.findAcceptedShot(pageId)) return Promise.resolve();
     let render = this.renders.get(pageId);
     if (!render) {
-      render = this.mutex.runExclusive(() => this.attemptRender(pageId));
+      render = this.context.device.renderLock.runExclusive(() => this.attemptRender(pageId));
       this.renders.set(pageId, render);
     }
     return render;
@@ -98,20 +97,22 @@ export class PageRenderer {
       isUncropped: shot.photo.corners === null,
       capturedAt: shot.capturedAt,
     };
-    await context.writeLock.runExclusive(async () => {
+    const { newFiles = [], ...rows } = planCapture(draft, image, shot);
+    await context.writeFilesAndCommit(newFiles, "normal", async () => {
       // The shot may have been undone while it was rendered.
-      if (!this.findAcceptedShot(shot.id)) return;
+      if (!this.findAcceptedShot(shot.id)) return null;
+
       const discarded = this.findPageToDiscard(shot);
       const supersedes = draft.supersedes.filter((id) => id !== discarded?.page.id);
+      const captures = rows.captures?.map((capture) => ({ ...capture, supersedes }));
       await context.commitChanges(
         mergeChanges([
-          { deletedShotIds: [shot.id] },
-          planCapture({ ...draft, supersedes }, image, shot),
+          { ...rows, captures, deletedShotIds: [shot.id] },
           discarded ? planDiscard(context.model, discarded) : {},
         ]),
       );
-      await context.device.cleaner.evictPhotos().catch(ignoreError);
     });
+    await context.evictPhotos();
   }
 
   /** Replace discards the old page only together with storing the new one, and only if unsent. */

@@ -1,4 +1,5 @@
 import type { AccountContext } from "@/offline/accountContext";
+import { Mutex } from "@/offline/async";
 import type { AccountModel } from "@/offline/model/accountModel";
 import { type DisplayNames, isAcceptedShot, type ShotRow } from "@/offline/storage/rows";
 import { type NewShot, OperationError, type ShotService } from "@/offline/types";
@@ -11,12 +12,14 @@ import type { PageRenderer } from "./pageRenderer";
 
 export function createShotService(context: AccountContext, renderer: PageRenderer): ShotService {
   const { model, writeLock } = context;
+  // Verdicts are decided in the order of the shots, however long each photo takes to write.
+  const saveMutex = new Mutex();
 
   return {
     async saveShot(newShot) {
       let shot: ShotRow;
       try {
-        shot = await storeShot(context, newShot);
+        shot = await saveMutex.runExclusive(() => storeShot(context, newShot));
       } catch (error) {
         newShot.photo.dispose();
         throw error;
@@ -48,30 +51,34 @@ export function createShotService(context: AccountContext, renderer: PageRendere
 }
 
 /** Also works after a 401 has closed the account, so that a shot in progress is not lost. */
-function storeShot(context: AccountContext, newShot: NewShot): Promise<ShotRow> {
+async function storeShot(context: AccountContext, newShot: NewShot): Promise<ShotRow> {
   const { clock, crypto } = context.ports;
   const { bytes, width, height } = newShot.photo;
   const capturedAt = clock.getWallTime();
 
-  return context.writeLock.runExclusive(async () => {
+  const [photoSha256, freeBytes] = await Promise.all([
+    crypto.computeSha256(bytes),
     // If free space cannot be measured, the write itself decides.
-    const freeBytes = await context.checkFreeBytes().catch(() => Infinity);
-    if (freeBytes - bytes.length < RESERVED_STORAGE_BYTES) {
-      throw new OperationError("storage_full", `Only ${freeBytes} bytes are free`);
-    }
+    context.checkFreeBytes().catch(() => Infinity),
+  ]);
+  if (freeBytes - bytes.length < RESERVED_STORAGE_BYTES) {
+    throw new OperationError("storage_full", `Only ${freeBytes} bytes are free`);
+  }
 
-    const id = crypto.createUuid();
-    const path = `photos/${id}.jpg`;
+  const id = crypto.createUuid();
+  const path = `photos/${id}.jpg`;
+  // The teacher waits for this commit, so it goes ahead of background work.
+  return context.writeFilesAndCommit([{ path, bytes }], "high", async () => {
     const shot = decideShot(context.model, {
       id,
       sessionId: newShot.sessionId,
       photo: { path, width, height, byteCount: bytes.length, corners: newShot.corners },
       geometry: newShot.geometry,
-      facts: { ...newShot.facts, photoSha256: await crypto.computeSha256(bytes) },
+      facts: { ...newShot.facts, photoSha256 },
       answers: [],
       capturedAt,
     });
-    await context.commitChanges({ newFiles: [{ path, bytes }], shots: [shot] });
+    await context.commitChanges({ shots: [shot] });
     return shot;
   });
 }

@@ -1,4 +1,4 @@
-import type { Mutex } from "@/offline/async";
+import { Mutex } from "@/offline/async";
 import type { FileStore, OfflinePorts } from "@/offline/ports";
 import { isUploadExpired, selectPhotosToEvict } from "@/rules/retention";
 
@@ -16,6 +16,9 @@ const REFERENCED_CACHE_FILES_SQL = "SELECT id AS path FROM downloads";
  * on this phone again, and so it returns no data.
  */
 export class StorageCleaner {
+  private readonly protectedPaths = new Set<string>();
+  private readonly deletionMutex = new Mutex();
+
   constructor(
     private readonly ports: Pick<OfflinePorts, "files" | "cacheFiles" | "clock">,
     private readonly database: Database,
@@ -28,6 +31,19 @@ export class StorageCleaner {
     await this.writeLock.runExclusive(() => this.evictPhotos());
     await this.deleteOrphanFiles(this.ports.files, REFERENCED_FILES_SQL);
     await this.deleteOrphanFiles(this.ports.cacheFiles, REFERENCED_CACHE_FILES_SQL);
+  }
+
+  /** Keeps the orphan sweep away from `paths` while `task` writes them and commits their rows. */
+  async protectPaths<Result>(paths: string[], task: () => Promise<Result>): Promise<Result> {
+    // The sweep may be deleting a file that a killed attempt left at one of the paths.
+    await this.deletionMutex.runExclusive(async () => {
+      for (const path of paths) this.protectedPaths.add(path);
+    });
+    try {
+      return await task();
+    } finally {
+      for (const path of paths) this.protectedPaths.delete(path);
+    }
   }
 
   /** Deletes every downloaded image. Their rows are harmless without the files, and expire. */
@@ -96,12 +112,15 @@ export class StorageCleaner {
   private async deleteOrphanFiles(files: FileStore, referencesSql: string): Promise<void> {
     const paths = await files.listFiles();
     if (paths.length === 0) return;
-    // Writers hold the lock from writing a file until its row is committed.
+    // From writing a file until its row is committed, a writer holds the lock or protects the path.
     await this.writeLock.runExclusive(async () => {
       const references = await this.database.selectRows<{ path: string }>(referencesSql);
       const referencedPaths = new Set(references.map((reference) => reference.path));
       for (const path of paths) {
-        if (!referencedPaths.has(path)) await files.deleteFile(path);
+        if (referencedPaths.has(path)) continue;
+        await this.deletionMutex.runExclusive(async () => {
+          if (!this.protectedPaths.has(path)) await files.deleteFile(path);
+        });
       }
     });
   }

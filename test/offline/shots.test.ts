@@ -16,6 +16,13 @@ describe("an accepted shot", () => {
     expect(shots.map(({ verdict }) => verdict.kind)).toEqual(["accepted", "duplicate"]);
   });
 
+  test("is saved while the previous page's file is still being written", async ({ phone }) => {
+    phone.hardware.interceptIo = ({ target, run }) =>
+      target.startsWith("pages/") ? new Promise(() => {}) : run();
+    await phone.capturePage(1);
+    expect((await phone.saveShot(2)).verdict.kind).toBe("accepted");
+  });
+
   test("is rendered and sent after a kill", async ({ phone, school }) => {
     await phone.saveShot(1);
     await phone.restartApp();

@@ -56,6 +56,23 @@ describe("the clean-up", () => {
     expect(await phone.account.images.loadImageUri(page, "full")).toContain(`full/${page.id}`);
   });
 
+  test("finishes deleting an orphan before a render reuses its path", async ({ phone }) => {
+    await phone.setOnline(false);
+    await phone.advanceTime(1_890);
+    const { id } = await phone.saveShot(1);
+    await phone.hardware.files.writeFile(`pages/${id}.jpg`, new Uint8Array());
+    const heldDeletions: (() => void)[] = [];
+    phone.hardware.interceptIo = async ({ name, run }) => {
+      if (name === "files.deleteFile")
+        await new Promise<void>((resolve) => heldDeletions.push(resolve));
+      return run();
+    };
+    await phone.advanceTime(100);
+    heldDeletions[0]();
+    await flushMicrotasks();
+    expect(phone.listFiles()).toContain(`pages/${id}.jpg`);
+  });
+
   test("does not take a file whose row is about to be committed for an orphan", async ({
     phone,
   }) => {
