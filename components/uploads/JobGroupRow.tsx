@@ -1,4 +1,6 @@
+import { memo } from "react";
 import { View } from "react-native";
+import { shallow } from "zustand/shallow";
 
 import { RowThumbnail } from "@/components/RowThumbnail";
 import { AppText } from "@/components/ui/AppText";
@@ -15,8 +17,13 @@ import { RetryButton } from "./RetryButton";
 
 const COUNTDOWN_INTERVAL_MS = 1000;
 
-/** `jobs` is one JobGroup, so its first job speaks for all of them. */
-export function JobGroupRow({ jobs }: { jobs: JobView[] }) {
+/** Groups are rebuilt on every queue change, but an unchanged job keeps its identity. */
+export const JobGroupRow = memo(JobGroupCard, (previous, next) =>
+  shallow(previous.jobs, next.jobs),
+);
+
+/** `jobs` is one JobGroup, so all of them share the state and student of the first. */
+function JobGroupCard({ jobs }: { jobs: JobView[] }) {
   const { state, sessionId, studentName, className } = jobs[0];
   const pageId = jobs.find((job) => job.kind === "page")?.pageId ?? null;
 
