@@ -20,17 +20,26 @@ export interface PreviewFrame {
 
 /** Whether the sheet lay in the same position, with nothing moving across it, in both frames. */
 export function isSteadyBetween(previous: PreviewFrame, current: PreviewFrame): boolean {
-  // Edges that are found only now and then must not count as movement.
-  const [previousRegion, currentRegion] =
-    previous.outline && current.outline
-      ? [alignCorners(previous.outline, current.outline), current.outline]
-      : [FULL_FRAME, FULL_FRAME];
-  if (getCornerShift(previousRegion, currentRegion) > MAX_CORNER_SHIFT) return false;
+  // The detector can choose different edges in two stills of one view, so the pixels decide first.
+  if (
+    haveSameCells(averageCells(previous.frame, FULL_FRAME), averageCells(current.frame, FULL_FRAME))
+  )
+    return true;
+  if (!previous.outline || !current.outline) return false;
 
-  const previousCells = averageCells(previous.frame, previousRegion);
-  const changedCells = averageCells(current.frame, currentRegion).filter(
-    (mean, index) => Math.abs(mean - previousCells[index]) > MAX_CELL_CHANGE,
+  // Within its outline, the page looks the same despite the drift of a hand-held phone.
+  const previousOutline = alignCorners(previous.outline, current.outline);
+  return (
+    getCornerShift(previousOutline, current.outline) <= MAX_CORNER_SHIFT &&
+    haveSameCells(
+      averageCells(previous.frame, previousOutline),
+      averageCells(current.frame, current.outline),
+    )
   );
+}
+
+function haveSameCells(a: Float32Array, b: Float32Array): boolean {
+  const changedCells = a.filter((mean, index) => Math.abs(mean - b[index]) > MAX_CELL_CHANGE);
   return changedCells.length <= MAX_CHANGED_CELL_COUNT;
 }
 

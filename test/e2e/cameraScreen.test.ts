@@ -30,9 +30,7 @@ test("a shot that waits for its number survives a restart", async ({ classroom }
   await page.getByText("Which page is this?").waitFor();
 
   await page.reload();
-  await classroom.openClassList();
-  await openStudent(page, 1);
-  await pressButtons(page, "Capture", "Enter page number", "Page 2");
+  await pressButtons(page, /^1 photo needs an answer/, "Enter page number", "Page 2");
 
   await expect
     .poll(() => classroom.listServerPages(1))
@@ -89,14 +87,7 @@ test("a full phone is reported, and the shot can be taken again", async ({ class
 test("a booklet is given to another student, to whom Back then leads", async ({ classroom }) => {
   const { page } = classroom;
   await prepareSheet(classroom, 1);
-  await pressButtons(
-    page,
-    "Capture",
-    "Take photo",
-    "Capture",
-    "More",
-    "Give this booklet to another student",
-  );
+  await pressButtons(page, "Capture", "Take photo", "Capture", "More", /^Give this booklet/);
   await page.getByRole("dialog").getByTestId("student-row-3").click();
   await pressButtons(page, "Give booklet");
 

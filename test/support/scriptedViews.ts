@@ -83,7 +83,7 @@ export const scriptedPageReader: PageReader = {
     const frame = {
       width: 3,
       height: 4,
-      data: new Uint8Array(12).fill(reading.isOccluded ? 90 : 200),
+      data: new Uint8Array(12).fill(reading.isOccluded ? 90 : 200 + 500 * offset),
     };
     return {
       ...photo,
