@@ -1,4 +1,6 @@
 import { type Box, filterRows, padBox, summarizeBox } from "@/vision/grayImage";
+import { clamp } from "@/vision/math";
+import { CELL_SIZE, type PageOverview } from "@/vision/pageOverview";
 import type { GrayImage } from "@/vision/types";
 
 /**
@@ -6,6 +8,8 @@ import type { GrayImage } from "@/vision/types";
  * next sheet's code showing through.
  */
 const MIN_CODE_COVERAGE = 0.08;
+const MAX_CODE_COVERAGE = 0.72;
+const MIN_SCORE = 0.22;
 /** Of 255. */
 const MIN_CELL_COVERAGE = 9;
 /** A box grows while the next row or column has this share of its coverage. */
@@ -58,8 +62,23 @@ function growBox(ink: GrayImage, x: number, y: number, growthShare: number): Box
   }
 }
 
+/** From 0 for lines of text, which have blank pixel rows between them, to 1 for a code. */
+function measureRowEvenness({ pixels, illumination }: PageOverview, box: Box): number {
+  const paperLevel = summarizeBox(illumination, box).mean;
+  const [left, right] = [box.left * CELL_SIZE, box.right * CELL_SIZE];
+  const rowInks: number[] = [];
+  for (let top = box.top * CELL_SIZE; top < box.bottom * CELL_SIZE; top++) {
+    rowInks.push(paperLevel - summarizeBox(pixels, { left, top, right, bottom: top + 1 }).mean);
+  }
+  rowInks.sort((a, b) => a - b);
+  const lowerQuartile = rowInks[Math.floor(rowInks.length / 4)];
+  const upperQuartile = rowInks[Math.floor((3 * rowInks.length) / 4)];
+  return clamp((lowerQuartile / Math.max(1, upperQuartile) - 0.3) / 0.3, 0, 1);
+}
+
 /** The score ignores how dark the box is, so that a faded code outranks bold handwriting. */
-function createCandidate(ink: GrayImage, box: Box): CodeCandidate {
+function createCandidate(overview: PageOverview, box: Box): CodeCandidate {
+  const { ink } = overview;
   const shortSide = Math.min(box.right - box.left, box.bottom - box.top);
   const longSide = Math.max(box.right - box.left, box.bottom - box.top);
   const { mean } = summarizeBox(ink, box);
@@ -73,14 +92,19 @@ function createCandidate(ink: GrayImage, box: Box): CodeCandidate {
   const isolation = Math.max(0, 1 - ringMean / mean);
   const evenness = Math.min(1, 0.6 + core.minimum / core.mean);
   const sizeFit = Math.min(1, (shortSide - 1) / MIN_SIDE);
-  return { box, coverage: core.mean / 255, score: squareness * isolation * evenness * sizeFit };
+  const coverage = core.mean / 255;
+  const shapeScore = squareness * isolation * evenness * sizeFit;
+  const isPlausible =
+    coverage >= MIN_CODE_COVERAGE && coverage <= MAX_CODE_COVERAGE && shapeScore >= MIN_SCORE;
+  return { box, coverage, score: isPlausible ? shapeScore * measureRowEvenness(overview, box) : 0 };
 }
 
 /**
  * On the ink grid a QR code is an evenly gray square on blank paper, whereas writing has gaps
  * between its words and lines. Returns such squares, the most likely first.
  */
-export function findCodeCandidates(ink: GrayImage): CodeCandidate[] {
+export function findCodeCandidates(overview: PageOverview): CodeCandidate[] {
+  const { ink } = overview;
   const { width, height } = ink;
   const isClaimed = new Uint8Array(width * height);
   const candidates: CodeCandidate[] = [];
@@ -95,10 +119,8 @@ export function findCodeCandidates(ink: GrayImage): CodeCandidate[] {
     const codeBox = isOversized(box) ? growBox(ink, seedX, seedY, STRICT_GROWTH_SHARE) : box;
     const seedBox = { left: seedX, top: seedY, right: seedX + 1, bottom: seedY + 1 };
     candidates.push(
-      createCandidate(ink, isOversized(codeBox) ? padBox(seedBox, MIN_SIDE) : codeBox),
+      createCandidate(overview, isOversized(codeBox) ? padBox(seedBox, MIN_SIDE) : codeBox),
     );
   }
-  return candidates
-    .filter(({ coverage }) => coverage >= MIN_CODE_COVERAGE)
-    .sort((a, b) => b.score - a.score);
+  return candidates.filter(({ score }) => score >= MIN_SCORE).sort((a, b) => b.score - a.score);
 }

@@ -1,5 +1,6 @@
 import { type Marker, parseMarker } from "@/rules/marker";
-import type { PageOverview } from "@/vision/pageOverview";
+import { getPixelsPerMm } from "@/vision/pageGeometry";
+import { CELL_SIZE, type PageOverview } from "@/vision/pageOverview";
 import type { PageSampler } from "@/vision/skia/sampler";
 
 import { decodeCandidate } from "./decodeCandidate";
@@ -7,10 +8,14 @@ import type { DecodedCode } from "./decodeCode";
 import { findCodeCandidates } from "./findCodeCandidates";
 
 const MAX_CANDIDATE_COUNT = 6;
-/** Candidates above this score are always decoded, so that a second, different marker is seen. */
-const LIKELY_SCORE = 0.6;
-/** Candidates above this score are decoded until one marker is found. */
-const POSSIBLE_SCORE = 0.25;
+/**
+ * Candidates with this score or this coverage are always decoded, so that a second, different marker
+ * is seen. The others are decoded only until one marker is found.
+ */
+const LIKELY_SCORE = 0.55;
+const DARK_COVERAGE = 0.35;
+/** Fewer photo pixels than this across a candidate cannot resolve its modules. */
+const MIN_CODE_PIXEL_COUNT = 32;
 /** A code at the decoder's limit often reads at one scale and not at another. */
 const CROP_SIZES = [176, 256, 128];
 
@@ -24,9 +29,13 @@ export interface MarkerReading {
 
 function decodeMarkerCodes(samplePage: PageSampler, overview: PageOverview): DecodedCode[] {
   const codes: DecodedCode[] = [];
-  for (const candidate of findCodeCandidates(overview.ink).slice(0, MAX_CANDIDATE_COUNT)) {
+  const pixelsPerCell = CELL_SIZE * getPixelsPerMm(overview.geometry);
+  const candidates = findCodeCandidates(overview)
+    .filter(({ box }) => (box.right - box.left) * pixelsPerCell >= MIN_CODE_PIXEL_COUNT)
+    .slice(0, MAX_CANDIDATE_COUNT);
+  for (const candidate of candidates) {
     const isLikely = candidate.score >= LIKELY_SCORE;
-    if (!isLikely && (codes.length > 0 || candidate.score < POSSIBLE_SCORE)) break;
+    if (codes.length > 0 && !isLikely && candidate.coverage < DARK_COVERAGE) continue;
 
     for (const cropSize of isLikely ? CROP_SIZES : CROP_SIZES.slice(0, 1)) {
       const code = decodeCandidate(samplePage, overview, candidate, cropSize);
