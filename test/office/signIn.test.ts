@@ -3,9 +3,10 @@ import { promisify } from "node:util";
 
 import { describe, expect } from "vitest";
 
-import { createOfficeClient } from "@/dev/office/officeClient";
+import { createOfficeClient, type FormFields } from "@/dev/office/officeClient";
 import type { TestServer } from "@/dev/services/testServer";
 import { buildServer } from "@/server/buildServer";
+import { deriveCsrfToken } from "@/server/office/http/csrf";
 import { HOME_PATH, SIGN_IN_PATH, SIGN_OUT_PATH } from "@/server/office/paths";
 
 import { officeTest as test } from "./officeTest";
@@ -113,6 +114,18 @@ test("the sign-in form is refused without its CSRF token", async ({ server }) =>
     body: new URLSearchParams({ email: "grace@hillside.example" }),
   });
   expect(response.status).toBe(403);
+});
+
+test.for<[string, FormFields]>([
+  ["no CSRF token", { csrfToken: undefined }],
+  ["another sign-in's CSRF token", { csrfToken: deriveCsrfToken("another token") }],
+  ["a file and no CSRF token", { csrfToken: undefined, file: new File([""], "paper.pdf") }],
+])("a form with %s changes nothing", async ([, fields], { school }) => {
+  const edit = { title: "Algebra", paperKind: "lined", pageCount: 3 };
+  const response = await school.postForm(`${school.examPath}/edit`, { ...edit, ...fields });
+
+  expect(response.status).toBe(403);
+  expect((await school.getRemoteSession()).exam.title).toBe("Mathematics");
 });
 
 test("over HTTPS, cookies are Secure, HttpOnly and limited to the office", async ({ server }) => {
