@@ -18,6 +18,7 @@ interface BottomSheetProps extends PropsWithChildren {
   onDismiss(): void;
 }
 
+/** A scroll view in `children` needs `grow-0`, or Yoga stretches the sheet to its full height. */
 export function BottomSheet({
   title,
   subtitle,

@@ -45,6 +45,7 @@ export function Dialog<Result>({
         <FadeIn style={{ flexShrink: 1 }}>
           <View className="shrink rounded-2xl bg-card">
             <ScrollView
+              className="grow-0"
               contentContainerClassName="gap-2 px-6 pb-2 pt-6"
               alwaysBounceVertical={false}
             >

@@ -28,7 +28,11 @@ export function Menu({ title, subtitle, items, onClose }: MenuProps) {
   const visibleItems = items.filter((item) => !item.isHidden);
   return (
     <BottomSheet title={title} subtitle={subtitle} onDismiss={() => onClose(null)}>
-      <ScrollView contentContainerClassName="gap-2 px-5 pb-5" alwaysBounceVertical={false}>
+      <ScrollView
+        className="grow-0"
+        contentContainerClassName="gap-2 px-5 pb-5"
+        alwaysBounceVertical={false}
+      >
         {visibleItems.map((item) => (
           <Touchable
             key={item.label}

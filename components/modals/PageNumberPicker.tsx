@@ -32,6 +32,7 @@ export function PageNumberPicker({
   return (
     <BottomSheet title={title} subtitle={subtitle} onDismiss={() => onClose(null)}>
       <ScrollView
+        className="grow-0"
         contentContainerClassName="flex-row flex-wrap px-4 pb-4"
         alwaysBounceVertical={false}
       >

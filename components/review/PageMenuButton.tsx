@@ -42,7 +42,7 @@ export function PageMenuButton({ student, page, corrections }: PageMenuButtonPro
         { icon: "swap-horiz", label: "Move to another student", onSelect: () => movePage(page) },
         {
           icon: "note-add",
-          label: "Add an extra sheet after this",
+          label: "Add an extra sheet",
           onSelect: () =>
             navigation.navigate("Camera", {
               sessionId,

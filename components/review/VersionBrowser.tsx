@@ -34,6 +34,7 @@ export function VersionBrowser({ versions, onRestore }: VersionBrowserProps) {
             aria-label="Versions"
             data={versions}
             extraData={selected}
+            className="grow-0"
             contentContainerClassName="grow justify-center gap-2 px-5"
             renderItem={({ item }) => (
               <Touchable

@@ -20,7 +20,7 @@ interface PageGridProps {
 
 /** A short exam gets larger cells. */
 function getColumnCount(slotCount: number, width: number): number {
-  if (width >= TABLET_MIN_WIDTH) return slotCount <= 8 ? 4 : 6;
+  if (width >= TABLET_MIN_WIDTH) return slotCount <= 12 ? 4 : 6;
   if (slotCount <= 2) return 2;
   return slotCount <= 6 ? 3 : 4;
 }
