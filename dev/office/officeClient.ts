@@ -18,7 +18,7 @@ function decodeEntities(markup: string): string {
 }
 
 /** Uses multipart encoding if a field is a file, as a browser does. */
-export function encodeForm(fields: FormFields): FormData | URLSearchParams {
+function encodeForm(fields: FormFields): FormData | URLSearchParams {
   const entries = Object.entries(fields).flatMap(([name, values]) =>
     [values ?? []]
       .flat()

@@ -13,7 +13,7 @@ export type SheetFormat = keyof typeof SHEET_SIZES;
 /** Includes the quiet zone, and stays above 20 mm on a print that is shrunk to 85%. */
 export const MARKER_SIZE = 24 * POINTS_PER_MM;
 /** Office printers leave up to 5 mm of each edge blank. */
-export const EDGE_MARGIN = 5 * POINTS_PER_MM;
+const EDGE_MARGIN = 5 * POINTS_PER_MM;
 export const TEXT_MARGIN = 18 * POINTS_PER_MM;
 const HEADER_HEIGHT = 14 * POINTS_PER_MM;
 

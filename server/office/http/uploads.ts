@@ -31,6 +31,9 @@ export async function readMultipartForm(
   const contentLength = Number(request.headers["content-length"]);
   if (!(contentLength <= maxBytes * MAX_OVERSIZE_FACTOR)) throw new RefusalError("too_large");
 
+  // `parts()` never settles if the client has already disconnected.
+  if (request.raw.destroyed) throw new RefusalError("invalid_request");
+
   const limits = { files: 1, fields: MAX_FIELD_COUNT, fileSize: maxBytes, fieldSize: maxBytes };
   const values: FormValues = {};
   try {

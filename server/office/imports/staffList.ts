@@ -12,7 +12,7 @@ import {
 } from "./listRecords";
 import type { ListSource } from "./tables";
 
-export const MAX_STAFF_ROWS = 2000;
+const MAX_STAFF_ROWS = 2000;
 
 // prettier-ignore
 const STAFF_FIELDS = [

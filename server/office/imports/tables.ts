@@ -8,7 +8,7 @@ import { createImportError, ImportError, type ImportProblem } from "./importErro
 import { repackWorkbook } from "./workbookLimits";
 
 export const MAX_LIST_BYTES = 2 * 1024 * 1024;
-export const MAX_LIST_ROWS = 10_000;
+const MAX_LIST_ROWS = 10_000;
 
 /** In order of preference when several fit equally well. */
 const DELIMITERS = ["\t", ";", ",", "|"];

@@ -21,7 +21,7 @@ import {
 } from "./printPages";
 
 /** A PDF is built in memory. This allows 500 students with 24 pages each. */
-export const MAX_PRINT_PAGES = 12_000;
+const MAX_PRINT_PAGES = 12_000;
 
 const settingsSchema = z.object({
   sheetFormat: z.enum(["a4", "letter"], "Choose a paper size.").default("a4"),
