@@ -18,6 +18,17 @@ export function extractGreen({ data: rgba, width, height }: RgbaImage): GrayImag
   return { data, width, height };
 }
 
+/** Turns `image` so that side `topSideIndex` (0 to 3, clockwise) becomes its top. */
+export function orientImage(image: GrayImage, topSideIndex: number): GrayImage {
+  if (topSideIndex === 0) return image;
+  const { data: source, width, height } = image;
+  const data = new Uint8Array(source.length);
+  for (let x = width - 1, index = 0; x >= 0; x--) {
+    for (let y = 0; y < height; y++) data[index++] = source[y * width + x];
+  }
+  return orientImage({ data, width: height, height: width }, topSideIndex - 1);
+}
+
 /** Integer pixel bounds. `right` and `bottom` are exclusive. */
 export interface Box {
   left: number;

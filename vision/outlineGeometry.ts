@@ -81,12 +81,13 @@ function hasPaperAbove(geometry: Required<PageGeometry>, readColor: ColorReader)
  * and a margin would only frame the stored page in black.
  */
 export function addSafetyMargins(
+  { sides }: PageOutline,
   geometry: Required<PageGeometry>,
   readColor: ColorReader,
 ): Required<PageGeometry> {
   const sideOffsets = geometry.sideOffsets.map((offsets, sideIndex) => {
     const oriented = orientGeometry(geometry, sideIndex);
-    if (!hasPaperAbove(oriented, readColor)) return offsets;
+    if (sides[sideIndex].isCutByFrame || !hasPaperAbove(oriented, readColor)) return offsets;
     const margin = SAFETY_MARGIN_MM / getPageSizeMm(oriented).height;
     return offsets.map((offset) => offset + margin);
   });

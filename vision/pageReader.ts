@@ -7,7 +7,7 @@ import { isConvexClockwise, resolveGeometry } from "./pageGeometry";
 import { createPageOverview } from "./pageOverview";
 import { loadPhotoImages, type PhotoImages } from "./photoImages";
 import { readPage, readPreview } from "./readPage";
-import { renderCleanPage } from "./renderPage";
+import { renderCleanPage, type RenderPlan } from "./renderPage";
 import { runInScope, type SkiaApi } from "./skia/api";
 import { getImageSize, rotateImage, scaleImage } from "./skia/images";
 import { createPageSampler } from "./skia/sampler";
@@ -49,21 +49,25 @@ function readOverview(images: PhotoImages, geometry: PageGeometry): GrayImage {
   });
 }
 
-async function renderPage(images: PhotoImages, codec: ImageCodec, geometry: PageGeometry) {
+function createRenderPlan(images: PhotoImages, geometry: PageGeometry): RenderPlan {
   if (!isConvexClockwise(geometry.corners)) {
     throw new RangeError(
       `corners must be convex and clockwise: ${JSON.stringify(geometry.corners)}`,
     );
   }
+  return createOverview(images, geometry);
+}
+
+async function renderPage(images: PhotoImages, codec: ImageCodec, plan: RenderPlan) {
   const { skia, photoSize } = images;
-  const full = await images.loadFull();
-  const page = await renderCleanPage(skia, full, photoSize, createOverview(images, geometry));
+  const page = await renderCleanPage(skia, await images.loadFull(), photoSize, plan);
   return encodePage(skia, codec, page);
 }
 
 function createPhoto(bytes: Uint8Array, images: PhotoImages, codec: ImageCodec): Photo {
   let isDisposed = false;
   let operationCount = 0;
+  let lastPlan: RenderPlan | undefined;
 
   /** Defers disposal until `operation` ends: sign-out can dispose a photo during its render. */
   async function runOperation<T>(operation: () => T | Promise<T>): Promise<T> {
@@ -77,13 +81,24 @@ function createPhoto(bytes: Uint8Array, images: PhotoImages, codec: ImageCodec):
     }
   }
 
+  function getRenderPlan(geometry: PageGeometry): RenderPlan {
+    // Compared as JSON, because the geometry may have been through the database.
+    if (lastPlan && JSON.stringify(lastPlan.geometry) === JSON.stringify(geometry)) return lastPlan;
+    return createRenderPlan(images, geometry);
+  }
+
   return {
     bytes,
     ...images.photoSize,
     readPreview: () => runOperation(() => readPreview(images)),
-    readPage: () => runOperation(() => readPage(images)),
+    async readPage() {
+      const { reading, plan } = await runOperation(() => readPage(images));
+      lastPlan = plan;
+      return reading;
+    },
     readOverview: (geometry) => runOperation(() => readOverview(images, geometry)),
-    renderPage: (geometry) => runOperation(() => renderPage(images, codec, geometry)),
+    renderPage: (geometry) =>
+      runOperation(() => renderPage(images, codec, getRenderPlan(geometry))),
     dispose() {
       if (!isDisposed && operationCount === 0) images.dispose();
       isDisposed = true;

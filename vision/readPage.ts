@@ -5,7 +5,7 @@ import { findPageOutline, OUTLINE_FRAME_LONG_SIDE } from "./edges/findPageOutlin
 import type { OutlineEffort } from "./edges/types";
 import { readFooter } from "./footer/readFooter";
 import { createFooterSampler } from "./footerSampler";
-import { extractGreen } from "./grayImage";
+import { extractGreen, orientImage } from "./grayImage";
 import { readMarker } from "./marker/readMarker";
 import { limitSize } from "./math";
 import { addSafetyMargins, createOutlineGeometry } from "./outlineGeometry";
@@ -17,9 +17,16 @@ import { detectCutOff } from "./quality/cutOff";
 import { detectGlare } from "./quality/glare";
 import { detectOcclusion } from "./quality/occlusion";
 import { samplePageSurface } from "./quality/surface";
+import type { RenderPlan } from "./renderPage";
 import { getImageSize, readPixels, readScaledPixels } from "./skia/images";
 import { createPageSampler } from "./skia/sampler";
 import type { PageReading, PreviewReading } from "./types";
+
+export interface PageAnalysis {
+  reading: PageReading;
+  /** For rendering `reading.geometry`. */
+  plan: RenderPlan;
+}
 
 function locatePage({ skia, reduced, photoSize }: PhotoImages, effort: OutlineEffort) {
   const frameSize = limitSize(photoSize, OUTLINE_FRAME_LONG_SIDE[effort]);
@@ -51,10 +58,12 @@ export function readPreview(images: PhotoImages): PreviewReading {
 async function surveyPage(images: PhotoImages) {
   const page = locatePage(images, "shot");
   const samplePage = createPageSampler(images.skia, [images.reduced], images.photoSize);
-  return { ...page, overview: createPageOverview(samplePage, page.geometry) };
+  const { outline, geometry, readColor } = page;
+  const storedGeometry = outline ? addSafetyMargins(outline, geometry, readColor) : geometry;
+  return { ...page, overview: createPageOverview(samplePage, storedGeometry) };
 }
 
-export async function readPage(images: PhotoImages): Promise<PageReading> {
+export async function readPage(images: PhotoImages): Promise<PageAnalysis> {
   const { skia, reduced, photoSize } = images;
   const [full, page] = await Promise.all([images.loadFull(), surveyPage(images)]);
   const { outline, geometry, overview } = page;
@@ -65,23 +74,26 @@ export async function readPage(images: PhotoImages): Promise<PageReading> {
     topSideIndex === null
       ? readFooter(createFooterSampler(samplePage, geometry, outline !== null))
       : null;
-  const uprightGeometry = orientGeometry(
-    outline ? addSafetyMargins(geometry, page.readColor) : geometry,
-    topSideIndex ?? footerResult?.topLeftIndex ?? 0,
-  );
+  const uprightSideIndex = topSideIndex ?? footerResult?.topLeftIndex ?? 0;
+  const plan = {
+    geometry: orientGeometry(overview.geometry, uprightSideIndex),
+    illumination: orientImage(overview.illumination, uprightSideIndex),
+    ink: orientImage(overview.ink, uprightSideIndex),
+  };
 
   const hasDefect: Record<QualityFlag, boolean> = {
     blurred: detectBlur(samplePage, overview, outline !== null),
     glare: detectGlare(overview),
     cut_off: outline !== null && detectCutOff(outline, overview, photoSize),
   };
-  return {
-    corners: outline && uprightGeometry.corners,
-    geometry: uprightGeometry,
+  const reading = {
+    corners: outline && plan.geometry.corners,
+    geometry: plan.geometry,
     marker,
     hasConflictingMarkers,
     footer: marker || hasConflictingMarkers ? null : (footerResult?.footer ?? null),
     qualityFlags: QUALITY_FLAGS.filter((flag) => hasDefect[flag]),
     isOccluded: page.isOccluded,
   };
+  return { reading, plan };
 }

@@ -30,11 +30,14 @@ const GRAY_COLORS: SkColor[] = Array.from({ length: 256 }, (_, level) => {
   return Float32Array.of(value, value, value, 1);
 });
 
+/** The part of an overview that rendering needs. */
+export type RenderPlan = Omit<PageOverview, "pixels">;
+
 /**
  * Dividing by the illumination is split in two, because a vertex colour cannot exceed 1: the colours
  * dim the whole page to its darkest level, and the gray transform lifts that level to white.
  */
-function createLightCorrection({ illumination: { data }, ink }: PageOverview): {
+function createLightCorrection({ illumination: { data }, ink }: RenderPlan): {
   colors: SkColor[];
   grayTransform: GrayTransform;
 } {
@@ -72,7 +75,7 @@ export async function renderCleanPage(
   skia: SkiaApi,
   image: SkImage,
   photoSize: Size,
-  overview: PageOverview,
+  overview: RenderPlan,
 ): Promise<SkImage> {
   const { geometry, illumination } = overview;
   const size = createSize(geometry.aspectRatio, PAGE_LONG_SIDE);
