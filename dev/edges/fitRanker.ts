@@ -7,8 +7,8 @@ import type { TrainingExample } from "./trainingExamples";
 const SIDE_UNIT_COUNT = 20;
 const HIDDEN_UNIT_COUNT = 20;
 const BATCH_SIZE = 16;
-const LEARNING_RATE = 0.012;
-const WEIGHT_DECAY = 0.02;
+const LEARNING_RATE = 0.008;
+const WEIGHT_DECAY = 0.04;
 /** A proposal that costs this much more than the best one is 1/e as likely in the target. */
 const COST_TEMPERATURE = 0.015;
 const MAX_SCORE_GAP = 6;

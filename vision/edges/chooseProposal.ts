@@ -6,8 +6,13 @@ import weights from "./rankerWeights.json";
 import { applySoftmax } from "./statistics";
 
 const FINALIST_COUNT = 8;
+const MIN_PROBABILITY = 0.003;
 /** Outlines that differ by less than this are the same answer: refinement settles the rest. */
 const NEGLIGIBLE_COST = 0.1;
+
+function getCost({ corners: outline }: QuadProposal, { corners: page }: QuadProposal): number {
+  return getCropCost(getArea(outline), getArea(page), getArea(intersectPolygons(outline, page)));
+}
 
 /**
  * The proposal with the lowest expected cost under the ranker's probabilities. Cutting costs more
@@ -28,10 +33,9 @@ export function chooseProposal(
   );
   const ranking = applySoftmax(scores)
     .map((probability, index) => ({ probability, proposal: proposals[index] }))
-    .filter(({ probability }) => probability > 0.003)
+    .filter(({ probability }) => probability > MIN_PROBABILITY)
     .sort((a, b) => b.probability - a.probability);
-  const getCost = ({ corners: outline }: QuadProposal, { corners: page }: QuadProposal) =>
-    getCropCost(getArea(outline), getArea(page), getArea(intersectPolygons(outline, page)));
+
   const finalists: typeof ranking = [];
   for (const entry of ranking) {
     const similar = finalists.find(

@@ -58,6 +58,7 @@ export function sampleCrossSection(
 }
 
 function getEdgeStrength(inside: Color, outside: Color, insideLikeness: number): number {
+  // Paper is seldom darker than its desk, and a change of hue is seldom a shadow.
   const step = inside.brightness - outside.brightness;
   const difference = (step > 0 ? step : -0.5 * step) + 2 * getChromaDistance(inside, outside);
   return (0.15 + 0.85 * insideLikeness) * (0.35 + 0.65 * normalize(difference, 0.02, 0.2));

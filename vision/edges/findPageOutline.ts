@@ -6,7 +6,7 @@ import { MIN_CENTER_DISTANCE } from "./findEdgeLines";
 import { findProposals } from "./findProposals";
 import { getOffset } from "./geometry";
 import { getArea } from "./polygon";
-import { getWeakestSupport, type QuadProposal } from "./proposeQuads";
+import { getLargestOverrun, getWeakestSupport, type QuadProposal } from "./proposeQuads";
 import {
   createRaster,
   cropAround,
@@ -63,9 +63,11 @@ function detectOffCenterPage(frame: Raster, detail: Raster): Detection | null {
   const missesCenter = detection.proposal.sides.some(
     ({ line }) => getOffset(line, photoCenter) > -2 * MIN_CENTER_DISTANCE,
   );
-  return missesCenter && getWeakestSupport(detection.proposal) > CLEAR_EDGE_SUPPORT
-    ? detection
-    : null;
+  // Edges that run on past a corner mean that this is only a part of the page.
+  const isWholePage =
+    getWeakestSupport(detection.proposal) > CLEAR_EDGE_SUPPORT &&
+    getLargestOverrun(detection.proposal) < CLEAR_EDGE_SUPPORT;
+  return missesCenter && isWholePage ? detection : null;
 }
 
 function isWorthCropping({ sides, corners }: QuadProposal, frame: Raster): boolean {

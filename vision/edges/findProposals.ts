@@ -9,7 +9,10 @@ import type { OutlineEffort } from "./types";
 
 const MAX_PROPOSAL_COUNT: Record<OutlineEffort, number> = { preview: 40, shot: 100 };
 
-/** The possible outlines around the photo's centre, and the evidence for each. */
+/**
+ * The possible outlines around the photo's centre, and the evidence for each. The ranker is fitted
+ * to this output: after changing a feature, run `npm run build:outline-model`.
+ */
 export function findProposals(
   frame: Raster,
   detail: Raster,

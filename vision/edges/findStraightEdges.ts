@@ -1,5 +1,5 @@
+import type { EdgePeak } from "./findEdgePeaks";
 import { evaluatePolynomial, fitPolynomial, type Polynomial } from "./polynomial";
-import type { EdgePeak } from "./sideStrip";
 
 export interface StraightEdge {
   /** In strip coordinates. */

@@ -1,8 +1,9 @@
+import { findEdgePeaks } from "./findEdgePeaks";
 import { findStraightEdges, type StraightEdge } from "./findStraightEdges";
 import { hasWritingBetween } from "./hasWritingBetween";
 import { evaluatePolynomial, type Polynomial } from "./polynomial";
 import type { Raster } from "./raster";
-import { type CurvedSide, findEdgePeaks, type SideStrip, spreadStations } from "./sideStrip";
+import { type CurvedSide, type SideStrip, spreadStations } from "./sideStrip";
 import { getMedian, getQuantile } from "./statistics";
 
 /** A line inside one side of the outline that could be the edge of the top sheet. */
@@ -25,15 +26,15 @@ const MAX_CONTRAST = 0.25;
 const MIN_GAP = 0.8;
 
 // Fractions of the page's width.
-/** 16 mm on A4. A notebook's margin line lies deeper. */
-const MAX_DEPTH = 0.075;
+/** 19 mm on A4. A notebook's margin line lies deeper. */
+const MAX_DEPTH = 0.09;
 /** 4 mm on A4, which office printers leave blank. */
 const UNPRINTABLE_DEPTH = 0.019;
 /** 13 mm on A4. */
 const MAX_RULING_SPACING = 0.06;
 
-// Radians. Rules printed on a slightly curled sheet measure up to 0.009.
-const MAX_TILT = 0.1;
+// Radians. The sheets of a loose pile measure 0.017 to 0.05.
+const MAX_TILT = 0.15;
 const MIN_PILE_TILT = 0.013;
 const MIN_SHEET_TILT = 0.003;
 

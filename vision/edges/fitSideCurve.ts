@@ -1,12 +1,17 @@
 import type { Point } from "@/vision/types";
 
+import { type EdgePeak, findEdgePeaks } from "./findEdgePeaks";
 import { evaluatePolynomial, fitPolynomial, type Polynomial } from "./polynomial";
-import type { Raster } from "./raster";
-import { findEdgePeaks, type SideStrip, spreadStations } from "./sideStrip";
-import { getMedian } from "./statistics";
+import { interpolateGreen, type Raster } from "./raster";
+import { convertFromStrip, type SideStrip, spreadStations } from "./sideStrip";
+import { getMedian, getQuantile } from "./statistics";
 
 const STATIONS = spreadStations(40);
 const SNAP_RADIUS = 1.25;
+const OUTWARD_REACH = 7;
+const MIN_RELATIVE_CONTRAST = 0.25;
+/** Darker than this, the side runs over a thumb or the gap of a torn corner. */
+const MIN_RELATIVE_PAPER_LEVEL = 0.88;
 const STIFFNESS = 0.01;
 const MIN_POINT_COUNT = 6;
 
@@ -16,6 +21,7 @@ export function fitRobustCurve(points: Point[]): Polynomial {
   const fitCurve = (inliers: Point[]) => {
     const positions = inliers.map(({ x }) => x);
     const reach = Math.min(-Math.min(...positions), Math.max(...positions));
+    // The less of the side the points reach, the further the curve is extrapolated.
     return fitPolynomial(inliers, reach > 0.85 ? 4 : reach > 0.6 ? 2 : 1, STIFFNESS);
   };
   const curve = fitCurve(points);
@@ -25,20 +31,51 @@ export function fitRobustCurve(points: Point[]): Polynomial {
   return inliers.length === points.length ? curve : fitCurve(inliers);
 }
 
-/** Moves `curve` onto the strongest edge beside it in the detail image. */
+/** Prefers an edge that is strong, close to `offset` and, like paper on most desks, darker outside. */
+function findBestPeak(
+  detail: Raster,
+  strip: SideStrip,
+  x: number,
+  offset: number,
+): EdgePeak | undefined {
+  const getScore = ({ y, contrast, isDarkerOutside }: EdgePeak) =>
+    (isDarkerOutside ? contrast : contrast / 2) / (1 + Math.abs(y - offset));
+  const peaks = findEdgePeaks(detail, strip, x, offset - SNAP_RADIUS, offset + SNAP_RADIUS);
+  return peaks.sort((a, b) => getScore(b) - getScore(a))[0];
+}
+
+/**
+ * Moves `curve` onto the edge beside it in the detail image. Where it runs over bare paper, as when
+ * a curled edge was traced only in part, it moves out to the next edge.
+ */
 export function snapCurveToEdge(detail: Raster, strip: SideStrip, curve: Polynomial): Polynomial {
-  const peaks = STATIONS.flatMap((x) => {
-    const offset = evaluatePolynomial(curve, x);
-    return findEdgePeaks(detail, strip, x, offset - SNAP_RADIUS, offset + SNAP_RADIUS)
-      .map((peak) => ({
-        peak,
-        score: (peak.contrast * (peak.isDarkerOutside ? 1 : 0.5)) / (1 + Math.abs(peak.y - offset)),
-      }))
-      .sort((a, b) => b.score - a.score)
-      .slice(0, 1)
-      .map(({ peak }) => peak);
+  const offsets = STATIONS.map((x) => evaluatePolynomial(curve, x));
+  const peaks = STATIONS.map((x, index) => findBestPeak(detail, strip, x, offsets[index]));
+  const edgeContrast = getQuantile(
+    peaks.map((peak) => peak?.contrast ?? 0),
+    0.6,
+  );
+  const insideLevels = STATIONS.map((x, index) => {
+    const point = convertFromStrip(strip, x, offsets[index] - SNAP_RADIUS);
+    return interpolateGreen(detail, point.x, point.y);
   });
-  const minContrast = 0.25 * getMedian(peaks.map(({ contrast }) => contrast));
-  const points = peaks.filter(({ contrast }) => contrast >= minContrast);
+  const minPaperLevel = MIN_RELATIVE_PAPER_LEVEL * getMedian(insideLevels);
+
+  const points = peaks
+    .map((peak, index) => {
+      if (peak && peak.contrast >= MIN_RELATIVE_CONTRAST * edgeContrast) return peak;
+      if (insideLevels[index] < minPaperLevel) return undefined;
+      return findEdgePeaks(
+        detail,
+        strip,
+        STATIONS[index],
+        offsets[index],
+        offsets[index] + OUTWARD_REACH,
+      ).find(
+        ({ contrast, isDarkerOutside }) =>
+          isDarkerOutside && contrast >= 2 * MIN_RELATIVE_CONTRAST * edgeContrast,
+      );
+    })
+    .filter((point) => point !== undefined);
   return points.length < STATIONS.length / 2 ? curve : fitRobustCurve(points);
 }

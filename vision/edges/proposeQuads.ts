@@ -1,11 +1,13 @@
 import type { Quad } from "@/vision/types";
 
-import { getPosition, intersectLines, intersectSides } from "./geometry";
+import { type Cycle, enumerateCycles } from "./enumerateCycles";
+import { intersectSides, type Line } from "./geometry";
 import type { Raster } from "./raster";
 import {
   getMeanSupport,
-  getStationIndex,
   getStationRange,
+  getSupportAfter,
+  getSupportBefore,
   type SideCandidate,
 } from "./sideCandidates";
 import { getQuantile } from "./statistics";
@@ -14,82 +16,55 @@ export interface QuadProposal {
   /** Clockwise. */
   sides: SideCandidate[];
   corners: Quad;
-  support: number;
 }
 
-type Cycle = Omit<QuadProposal, "corners">;
+const MAX_VARIANT_COUNT = 4;
+const SIZE_BIAS = 0.012;
+const SHORTLIST_FACTOR = 5;
 
-/** Where one candidate ends and the next one clockwise starts. */
-interface Corner {
-  nextIndex: number;
-  endStation: number;
-  nextStartStation: number;
-}
-
-const MIN_CORNER_SINE = 0.68;
-const MAX_CORNER_OVERHANG = 48;
-const MIN_SIDE_STATIONS = 9;
-
-function findCorners(
-  frame: Raster,
+/**
+ * The best cycles, with few variants of each. A printed rule has an edge on both of its sides, so
+ * one box gives 16 cycles that would crowd out the page.
+ */
+function selectDistinctCycles(
+  cycles: Cycle[],
   candidates: SideCandidate[],
-  { line }: SideCandidate,
-): Corner[] {
-  const corners: Corner[] = [];
-  candidates.forEach(({ line: next }, nextIndex) => {
-    if (line.normalX * next.normalY - line.normalY * next.normalX < MIN_CORNER_SINE) return;
-    const point = intersectLines(line, next);
-    const overhang = Math.max(
-      Math.abs(point.x) - frame.halfWidth,
-      Math.abs(point.y) - frame.halfHeight,
-    );
-    if (overhang > MAX_CORNER_OVERHANG) return;
-    corners.push({
-      nextIndex,
-      endStation: getStationIndex(getPosition(line, point)),
-      nextStartStation: getStationIndex(getPosition(next, point)),
-    });
-  });
-  return corners;
+  maxCount: number,
+): Cycle[] {
+  const groupIndices = new Map(
+    candidates.map((candidate) => [
+      candidate,
+      candidates.findIndex(({ line }) => areAdjacent(line, candidate.line)),
+    ]),
+  );
+  const minSupport = getQuantile(
+    cycles.map(({ support }) => support),
+    Math.max(0, 1 - (SHORTLIST_FACTOR * maxCount) / cycles.length),
+  );
+  const shortlist = cycles
+    .filter(({ support }) => support >= minSupport)
+    .sort((a, b) => b.support - a.support);
+  const variantCounts = new Map<string, number>();
+  const selected: Cycle[] = [];
+  for (const cycle of shortlist) {
+    const key = cycle.sides
+      .map((side) => groupIndices.get(side))
+      .sort()
+      .join();
+    const variantCount = variantCounts.get(key) ?? 0;
+    variantCounts.set(key, variantCount + 1);
+    if (variantCount < MAX_VARIANT_COUNT) selected.push(cycle);
+    if (selected.length === maxCount) break;
+  }
+  return selected;
 }
 
-function getSideSupport({ cumulativeSupport }: SideCandidate, start: Corner, end: Corner): number {
-  if (end.endStation - start.nextStartStation < MIN_SIDE_STATIONS) return -Infinity;
-  const total = cumulativeSupport[end.endStation] - cumulativeSupport[start.nextStartStation + 1];
-  const mean = total / (end.endStation - start.nextStartStation - 1);
-  return mean < -0.25 ? -Infinity : mean + total / 60;
-}
-
-/** Every cycle of four candidates with some support. Each starts at its lowest index, so it occurs once. */
-function enumerateCycles(frame: Raster, candidates: SideCandidate[]): Cycle[] {
-  const cornersFrom = candidates.map((candidate) => findCorners(frame, candidates, candidate));
-  const found: Cycle[] = [];
-  candidates.forEach((first, firstIndex) => {
-    const closingCorners = cornersFrom.map((corners) =>
-      corners.find(({ nextIndex }) => nextIndex === firstIndex),
-    );
-    for (const a of cornersFrom[firstIndex]) {
-      if (a.nextIndex < firstIndex) continue;
-      const second = candidates[a.nextIndex];
-      for (const b of cornersFrom[a.nextIndex]) {
-        const secondSupport = getSideSupport(second, a, b);
-        if (b.nextIndex < firstIndex || secondSupport === -Infinity) continue;
-        const third = candidates[b.nextIndex];
-        for (const c of cornersFrom[b.nextIndex]) {
-          const d = closingCorners[c.nextIndex];
-          if (!d || c.nextIndex < firstIndex) continue;
-          const fourth = candidates[c.nextIndex];
-          const support =
-            secondSupport +
-            getSideSupport(third, b, c) +
-            getSideSupport(fourth, c, d) +
-            getSideSupport(first, d, a);
-          if (support > 0) found.push({ sides: [first, second, third, fourth], support });
-        }
-      }
-    }
-  });
-  return found;
+/** Within 1.4 degrees and 3.5 mm of each other. */
+function areAdjacent(first: Line, second: Line): boolean {
+  return (
+    first.normalX * second.normalX + first.normalY * second.normalY > 0.9997 &&
+    Math.abs(first.distance - second.distance) < 2.5
+  );
 }
 
 /**
@@ -103,15 +78,12 @@ export function proposeQuads(
 ): QuadProposal[] {
   const borders = candidates.filter((candidate) => candidate.isFrameBorder);
   const cycles = enumerateCycles(frame, candidates);
-  const minSupport = getQuantile(
-    cycles.map(({ support }) => support),
-    Math.max(0, 1 - maxCount / cycles.length),
-  );
 
   // The cells of a printed table outnumber and outscore the outline of a page that the frame
   // cuts, so the best cycle for each combination of borders is kept whatever its rank.
   const bestByBorders = new Map<number, Cycle>();
   for (const cycle of cycles) {
+    // Borders are the first candidates, so a cycle that has one starts with one.
     if (!cycle.sides[0].isFrameBorder) continue;
     let borderMask = 0;
     for (let index = 0; index < 4; index++) {
@@ -121,14 +93,27 @@ export function proposeQuads(
       bestByBorders.set(borderMask, cycle);
   }
 
-  const selected = new Set([
-    ...cycles.filter(({ support }) => support >= minSupport).slice(0, maxCount + 1),
-    ...bestByBorders.values(),
-  ]);
-  const crops = [...selected].filter(({ sides }) => sides.some((side) => !side.isFrameBorder));
-  return [{ sides: borders, support: 0 }, ...crops].map(({ sides, support }) => ({
+  // For the same reason, a share of the proposals is chosen with a bias towards size.
+  const sizeBiasedCycles = cycles.map(({ sides, support }) => ({
     sides,
-    support,
+    support:
+      support +
+      SIZE_BIAS *
+        (sides[0].line.distance +
+          sides[1].line.distance +
+          sides[2].line.distance +
+          sides[3].line.distance),
+  }));
+  const selected = new Set(
+    [
+      ...selectDistinctCycles(cycles, candidates, Math.round(0.8 * maxCount)),
+      ...selectDistinctCycles(sizeBiasedCycles, candidates, Math.round(0.3 * maxCount)),
+      ...bestByBorders.values(),
+    ].map(({ sides }) => sides),
+  );
+  const crops = [...selected].filter((sides) => sides.some((side) => !side.isFrameBorder));
+  return [borders, ...crops].map((sides) => ({
+    sides,
     corners: intersectSides(sides.map(({ line }) => line)),
   }));
 }
@@ -139,5 +124,15 @@ export function getWeakestSupport({ sides, corners }: QuadProposal): number {
     ...sides.map((side, index) =>
       getMeanSupport(side, ...getStationRange(side, corners[index], corners[(index + 1) % 4])),
     ),
+  );
+}
+
+/** The most support that any side has just beyond its corners. */
+export function getLargestOverrun({ sides, corners }: QuadProposal): number {
+  return Math.max(
+    ...sides.flatMap((side, index) => {
+      const [start, end] = getStationRange(side, corners[index], corners[(index + 1) % 4]);
+      return [getSupportBefore(side, start), getSupportAfter(side, end)];
+    }),
   );
 }

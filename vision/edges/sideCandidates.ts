@@ -8,9 +8,11 @@ import { getPaperLikeness } from "./paperColor";
 import { type Color, getColor, getPixelIndex, type Raster } from "./raster";
 import { accumulateValues } from "./statistics";
 
-export const STATION_SPACING = 4;
+const STATION_SPACING = 4;
 /** Enough stations to span the diagonal of a square photo. */
 export const STATION_COUNT = 92;
+/** The stations that count as near a corner. */
+export const CORNER_STATION_COUNT = 5;
 
 export interface EdgeSample {
   point: Point;
@@ -29,6 +31,8 @@ export interface SideCandidate {
   cumulativeSupport: Float64Array;
 }
 
+// A traced station supports its side by the edge's strength: 0.35 for a thin line on paper, and 1
+// for paper against a darker desk. Any visible edge therefore outweighs a border of the frame.
 const MISSING_EDGE_SUPPORT = -0.4;
 const FRAME_BORDER_SUPPORT = 0.2;
 /** A trace needs a few pixels on both sides, so it cannot come closer than this to a border. */
@@ -51,6 +55,16 @@ export function getMeanSupport(
     (cumulativeSupport[Math.min(end, STATION_COUNT)] - cumulativeSupport[Math.max(start, 0)]) /
     (end - start)
   );
+}
+
+/** The mean support just beyond the corner before station `start`. */
+export function getSupportBefore(side: SideCandidate, start: number): number {
+  return getMeanSupport(side, start - 1 - CORNER_STATION_COUNT, start - 1);
+}
+
+/** The mean support just beyond the corner at station `end`. */
+export function getSupportAfter(side: SideCandidate, end: number): number {
+  return getMeanSupport(side, end + 1, end + 1 + CORNER_STATION_COUNT);
 }
 
 /** The stations strictly between two corners, as a half-open range. */

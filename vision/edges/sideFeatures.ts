@@ -6,7 +6,10 @@ import { getPaperLikeness } from "./paperColor";
 import { type Color, getChromaDistance, getPixelIndex, LOG_LEVELS, type Raster } from "./raster";
 import {
   type EdgeSample,
+  CORNER_STATION_COUNT,
   getMeanSupport,
+  getSupportAfter,
+  getSupportBefore,
   getStationPosition,
   type SideCandidate,
   STATION_COUNT,
@@ -19,20 +22,40 @@ export interface PhotoEvidence {
   surfaces: SurfaceMap;
 }
 
-const EDGE_FEATURE_COUNT = 15;
+const EDGE_FEATURE_COUNT = 22;
 const SURROUNDING_FEATURE_COUNT = 9;
 const STATION_FEATURE_COUNT = EDGE_FEATURE_COUNT + SURROUNDING_FEATURE_COUNT;
 const NO_EDGE_FEATURES = new Array<number>(EDGE_FEATURE_COUNT).fill(0);
 /** Adjacent stations say nearly the same, so features are measured once for each group. */
 const STATIONS_PER_GROUP = 3;
-const CORNER_STATION_COUNT = 5;
+
+/** The range of brightness along a short run beside the edge. Writing crosses a crease, but no gutter. */
+function measureTexture(
+  detail: Raster,
+  { normalX, normalY }: Line,
+  point: Point,
+  offset: number,
+): number {
+  const x = point.x + normalX * offset;
+  const y = point.y + normalY * offset;
+  let minLevel = 255;
+  let maxLevel = 0;
+  for (let position = -3; position <= 3; position++) {
+    const level =
+      detail.data[getPixelIndex(detail, x - normalY * position, y + normalX * position) + 1];
+    if (level < minLevel) minLevel = level;
+    if (level > maxLevel) maxLevel = level;
+  }
+  return LOG_LEVELS[maxLevel] - LOG_LEVELS[minLevel];
+}
 
 /** What the edge looks like in cross-section: a step, a change of hue, a thin line or a soft shadow. */
 function describeEdge(
   { detail, paper }: PhotoEvidence,
-  { normalX, normalY }: Line,
+  line: Line,
   { point, crossSection }: EdgeSample,
 ): number[] {
+  const { normalX, normalY } = line;
   const { inside, outside, insideLikeness } = crossSection;
   const readLevel = (offset: number) =>
     LOG_LEVELS[
@@ -47,6 +70,8 @@ function describeEdge(
   const valleyDepth =
     Math.min(midInside, midOutside) -
     Math.min(readLevel(-0.8), nearInside, nearOutside, readLevel(0.8));
+  const insideTexture = measureTexture(detail, line, point, -1.5);
+  const outsideTexture = measureTexture(detail, line, point, 2);
   const step = inside.brightness - outside.brightness;
   const chromaDistance = getChromaDistance(inside, outside);
   return [
@@ -64,6 +89,13 @@ function describeEdge(
     clamp((farOutside - midOutside) * 10, -1, 1),
     normalize(Math.abs(farOutside - midOutside), 0, 0.1) -
       normalize(Math.abs(farInside - midInside), 0, 0.1),
+    normalize(Math.min(farInside - midInside, farOutside - midOutside), 0.005, 0.05),
+    normalize(insideTexture, 0.08, 0.3),
+    normalize(outsideTexture, 0.08, 0.3),
+    normalize(Math.min(insideTexture, outsideTexture), 0.08, 0.3),
+    (outsideTexture - insideTexture) / (outsideTexture + insideTexture + 0.02),
+    normalize(farInside - midInside, 0.1, 0.5),
+    normalize(paper.brightness - inside.brightness, 0, 0.6),
     insideLikeness,
     getPaperLikeness(outside, paper),
   ];
@@ -141,8 +173,8 @@ export function describeSide(
   // A page's edge reaches both corners and stops there. A desk's edge or a ruled line runs on.
   const startSupport = getMeanSupport(side, start, start + CORNER_STATION_COUNT);
   const endSupport = getMeanSupport(side, end - CORNER_STATION_COUNT, end);
-  const startOverrun = getMeanSupport(side, start - 1 - CORNER_STATION_COUNT, start - 1);
-  const endOverrun = getMeanSupport(side, end + 1, end + 1 + CORNER_STATION_COUNT);
+  const startOverrun = getSupportBefore(side, start);
+  const endOverrun = getSupportAfter(side, end);
   const visibleCount =
     Math.min(end, side.lastVisibleStation + 1) - Math.max(start, side.firstVisibleStation);
   features.push(

@@ -22,3 +22,8 @@ export function applySoftmax(scores: number[]): number[] {
   const total = weights.reduce((sum, weight) => sum + weight);
   return weights.map((weight) => weight / total);
 }
+
+/** The vertex of the parabola through three consecutive samples, relative to the middle one. */
+export function interpolatePeak(before: number, peak: number, after: number): number {
+  return (after - before) / (2 * (2 * peak - before - after));
+}

@@ -1,6 +1,7 @@
 import type { Point } from "@/vision/types";
 
 import { BLACK_OFFSET, type Raster } from "./raster";
+import { interpolatePeak } from "./statistics";
 
 /** A weighted sum of a pixel's components, and the weakest edge that is traced in it. */
 export interface Channel {
@@ -11,161 +12,162 @@ export interface Channel {
   minContrast: number;
 }
 
-/** The image seen along one axis: a trace advances in `along` and drifts in `across`. */
-interface Sweep {
+/**
+ * The image, or its transpose. A trace advances in x and drifts in y, so one sweep finds the edges
+ * that are nearer horizontal and the other finds those that are nearer vertical.
+ */
+interface Sweep extends Channel {
   data: Uint8Array;
-  channel: Channel;
-  alongCount: number;
-  acrossCount: number;
-  alongStride: number;
-  acrossStride: number;
-  /** Pixels between consecutive points of a trace. */
+  width: number;
+  height: number;
+  strideX: number;
+  strideY: number;
+  /** Pixels in x between consecutive points of a trace. */
   step: number;
-  /** Marks the points of earlier traces, by step index and `across`. */
-  visited: Uint8Array;
+  /** How many traces pass through each point, by x / `step` and y. */
+  visitCounts: Uint8Array;
+}
+
+interface TracePoint extends Point {
+  /** The signed difference between the pixels at y + 1 and y - 1. */
+  gradient: number;
 }
 
 const STEP_UNITS = 2.5;
 const STEPS_PER_SCANLINE = 4;
+/** 21 mm on the page, longer than the strokes of handwriting. */
 const MIN_POINT_COUNT = 7;
 const SEED_CONTRAST_FACTOR = 1.5;
+/** Just over 1, so that the two sweeps overlap at the diagonals. */
 const MAX_SLOPE = 1.2;
-const MAX_GAP_STEPS = 2;
-const SLOPE_WINDOW_STEPS = 5;
+const MAX_PREDICTION_ERROR_PIXELS = 0.9;
+/** A strong edge does not continue into the faint grain beyond its corner. */
+const MIN_RELATIVE_GRADIENT = 0.15;
+const MAX_GAP_STEPS = 4;
+const MIN_POINT_COUNT_BEFORE_GAP = 5;
+const MAX_VISIT_COUNT = 2;
 
-function readChannel({ data, channel }: Sweep, index: number): number {
-  return (
-    data[index] * channel.red + data[index + 1] * channel.green + data[index + 2] * channel.blue
-  );
+function readChannel({ data, red, green, blue }: Sweep, index: number): number {
+  return data[index] * red + data[index + 1] * green + data[index + 2] * blue;
 }
 
 /** The slope of the edge through a pixel, from the Sobel gradient. */
-function estimateSlope(sweep: Sweep, index: number): number {
-  const { alongStride, acrossStride } = sweep;
-  const diagonal =
-    readChannel(sweep, index + alongStride + acrossStride) -
-    readChannel(sweep, index - alongStride - acrossStride);
-  const antidiagonal =
-    readChannel(sweep, index + alongStride - acrossStride) -
-    readChannel(sweep, index - alongStride + acrossStride);
-  const along = readChannel(sweep, index + alongStride) - readChannel(sweep, index - alongStride);
-  const across =
-    readChannel(sweep, index + acrossStride) - readChannel(sweep, index - acrossStride);
-  return -(2 * along + diagonal + antidiagonal) / (2 * across + diagonal - antidiagonal);
+function estimateSlope(sweep: Sweep, x: number, y: number): number {
+  const { strideX, strideY } = sweep;
+  const index = x * strideX + y * strideY;
+  const getDifference = (offset: number) =>
+    readChannel(sweep, index + offset) - readChannel(sweep, index - offset);
+  const diagonal = getDifference(strideX + strideY);
+  const antidiagonal = getDifference(strideX - strideY);
+  return (
+    -(2 * getDifference(strideX) + diagonal + antidiagonal) /
+    (2 * getDifference(strideY) + diagonal - antidiagonal)
+  );
 }
 
-/**
- * Appends points to `trace`, from its last point in `direction`, while the gradient peak stays
- * where the slope so far predicts it. Points hold `along` in x and `across` in y.
- */
-function extendTrace(
+/** The gradient peak with the given `sign` in column `x`, if there is one close to `predictedY`. */
+function findPeakNear(
   sweep: Sweep,
-  trace: Point[],
-  direction: number,
-  initialSlope: number,
-  seedGradient: number,
-): number {
-  const { data, alongCount, acrossCount, alongStride, acrossStride, step, visited } = sweep;
-  const sign = seedGradient > 0 ? 1 : -1;
-  const red = sweep.channel.red * sign;
-  const green = sweep.channel.green * sign;
-  const blue = sweep.channel.blue * sign;
-  const { minContrast } = sweep.channel;
-  let { x: lastAlong, y: lastAcross } = trace[trace.length - 1];
+  x: number,
+  predictedY: number,
+  sign: number,
+): TracePoint | null {
+  const { strideY } = sweep;
+  const row = predictedY | 0;
+  if (row < 2 || row > sweep.height - 4) return null;
+  const index = x * sweep.strideX + row * strideY;
+  const value = readChannel(sweep, index);
+  const nextValue = readChannel(sweep, index + strideY);
+  const gradient = sign * (nextValue - readChannel(sweep, index - strideY));
+  const nextGradient = sign * (readChannel(sweep, index + 2 * strideY) - value);
+  const isInNextRow = nextGradient > gradient;
+  const peak = isInNextRow ? nextGradient : gradient;
+  if (peak < sweep.minContrast * (sweep.data[index + 1] + BLACK_OFFSET)) return null;
+
+  const before = isInNextRow ? gradient : sign * (value - readChannel(sweep, index - 2 * strideY));
+  const after = isInNextRow
+    ? sign * (readChannel(sweep, index + 3 * strideY) - nextValue)
+    : nextGradient;
+  if (2 * peak <= before + after) return null;
+  const y = (isInNextRow ? row + 1 : row) + interpolatePeak(before, peak, after);
+  const isClose =
+    y < predictedY + MAX_PREDICTION_ERROR_PIXELS && y > predictedY - MAX_PREDICTION_ERROR_PIXELS;
+  return isClose ? { x, y, gradient: sign * peak } : null;
+}
+
+/** Appends points to `trace`, `stepX` apart, while an alpha-beta filter can predict the edge. */
+function extendTrace(sweep: Sweep, trace: TracePoint[], stepX: number, initialSlope: number): void {
+  const { width, height, step, visitCounts } = sweep;
+  let { x: lastX, y: lastY, gradient: meanGradient } = trace[trace.length - 1];
+  const sign = meanGradient > 0 ? 1 : -1;
   let slope = initialSlope;
-  let strength = seedGradient * sign;
-  let gapSteps = 0;
-  for (
-    let along = lastAlong + direction * step;
-    along >= 0 && along < alongCount;
-    along += direction * step
-  ) {
-    const predicted = lastAcross + slope * (along - lastAlong);
-    const base = predicted | 0;
-    if (base < 2 || base > acrossCount - 4) break;
-    let index = along * alongStride + (base - 2) * acrossStride;
-    const v0 = data[index] * red + data[index + 1] * green + data[index + 2] * blue;
-    index += acrossStride;
-    const v1 = data[index] * red + data[index + 1] * green + data[index + 2] * blue;
-    index += acrossStride;
-    const level = data[index + 1];
-    const v2 = data[index] * red + level * green + data[index + 2] * blue;
-    index += acrossStride;
-    const v3 = data[index] * red + data[index + 1] * green + data[index + 2] * blue;
-    index += acrossStride;
-    const v4 = data[index] * red + data[index + 1] * green + data[index + 2] * blue;
-    index += acrossStride;
-    const v5 = data[index] * red + data[index + 1] * green + data[index + 2] * blue;
-    const isUpper = v4 - v2 > v3 - v1;
-    const before = isUpper ? v3 - v1 : v2 - v0;
-    const peak = isUpper ? v4 - v2 : v3 - v1;
-    const after = isUpper ? v5 - v3 : v4 - v2;
-    const curvature = 2 * peak - before - after;
-    const across = base + (isUpper ? 1 : 0) + (after - before) / (2 * curvature);
-    const error = across - predicted;
-    if (
-      curvature > 0 &&
-      error < 0.9 &&
-      error > -0.9 &&
-      peak >= minContrast * (level + BLACK_OFFSET) &&
-      peak > 0.3 * strength
-    ) {
-      const count = trace.length;
-      slope += error / (along - lastAlong) / (count < 3 ? count + 0.5 : 3.5);
-      strength += (peak - strength) / 2;
-      lastAlong = along;
-      lastAcross = count < 3 ? across : predicted + 0.7 * error;
-      gapSteps = 0;
-      trace.push({ x: along, y: across });
-      const visitedIndex = (along / step) * acrossCount + ((across + 0.5) | 0);
-      if (visited[visitedIndex] > 1) break;
-      visited[visitedIndex]++;
-    } else if (++gapSteps > (trace.length < SLOPE_WINDOW_STEPS ? 0 : MAX_GAP_STEPS)) {
-      break;
+  for (let x = lastX + stepX; x >= 0 && x < width; x += stepX) {
+    const pointCount = trace.length;
+    const predictedY = lastY + slope * (x - lastX);
+    const peak = findPeakNear(sweep, x, predictedY, sign);
+    if (!peak || peak.gradient / meanGradient <= MIN_RELATIVE_GRADIENT) {
+      if (pointCount < MIN_POINT_COUNT_BEFORE_GAP || (x - lastX) / stepX > MAX_GAP_STEPS) return;
+      continue;
     }
+
+    // The seed's slope is rough, so the first points get higher gains.
+    const error = peak.y - predictedY;
+    const isSettled = pointCount >= 3;
+    slope += error / (x - lastX) / (isSettled ? 3.5 : pointCount + 0.5);
+    lastY = isSettled ? predictedY + 0.7 * error : peak.y;
+    lastX = x;
+    meanGradient = (meanGradient + peak.gradient) / 2;
+    trace.push(peak);
+
+    const visitIndex = (x / step) * height + ((peak.y + 0.5) | 0);
+    if (visitCounts[visitIndex] === MAX_VISIT_COUNT) return;
+    visitCounts[visitIndex]++;
   }
-  return slope;
+}
+
+/** The gradient peaks in column `x` that no trace has passed through. */
+function findSeeds(sweep: Sweep, x: number): TracePoint[] {
+  const { data, red, green, blue, height, strideY, visitCounts } = sweep;
+  const minContrast = sweep.minContrast * SEED_CONTRAST_FACTOR;
+  const columnStart = x * sweep.strideX;
+  const visitStart = (x / sweep.step) * height;
+  const seeds: TracePoint[] = [];
+  let value = readChannel(sweep, columnStart + strideY);
+  let nextValue = readChannel(sweep, columnStart + 2 * strideY);
+  let before = 0;
+  let gradient = nextValue - readChannel(sweep, columnStart);
+  for (let y = 1, index = columnStart + 3 * strideY; y < height - 2; y++, index += strideY) {
+    // `readChannel` is inlined: Hermes does not inline, and this is the hottest loop.
+    const level = data[index + 1];
+    const valueAfterNext = data[index] * red + level * green + data[index + 2] * blue;
+    const after = valueAfterNext - value;
+    const threshold = minContrast * (level + BLACK_OFFSET);
+    const isMaximum = gradient > threshold && gradient > before && gradient >= after;
+    const isMinimum = gradient < -threshold && gradient < before && gradient <= after;
+    if ((isMaximum || isMinimum) && visitCounts[visitStart + y] === 0) {
+      seeds.push({ x, y: y + interpolatePeak(before, gradient, after), gradient });
+    }
+    value = nextValue;
+    nextValue = valueAfterNext;
+    before = gradient;
+    gradient = after;
+  }
+  return seeds;
 }
 
 function traceSweep(sweep: Sweep): Point[][] {
-  const { data, alongCount, acrossCount, alongStride, acrossStride, step, visited } = sweep;
-  const { red, green, blue } = sweep.channel;
-  const seedContrast = sweep.channel.minContrast * SEED_CONTRAST_FACTOR;
+  const { step } = sweep;
   const traces: Point[][] = [];
-  for (let along = 2 * step; along < alongCount - 1; along += step * STEPS_PER_SCANLINE) {
-    const start = along * alongStride;
-    let current = readChannel(sweep, start + acrossStride);
-    let next = readChannel(sweep, start + 2 * acrossStride);
-    let before = 0;
-    let gradient = next - readChannel(sweep, start);
-    for (let across = 1; across < acrossCount - 2; across++) {
-      const aheadIndex = start + (across + 2) * acrossStride;
-      const level = data[aheadIndex + 1];
-      const ahead = data[aheadIndex] * red + level * green + data[aheadIndex + 2] * blue;
-      const after = ahead - current;
-      const threshold = seedContrast * (level + BLACK_OFFSET);
-      const isPeak =
-        gradient > threshold
-          ? gradient > before && gradient >= after
-          : gradient < -threshold && gradient < before && gradient <= after;
-      if (isPeak && visited[(along / step) * acrossCount + across] === 0) {
-        const slope = estimateSlope(sweep, start + across * acrossStride);
-        if (slope < MAX_SLOPE && slope > -MAX_SLOPE) {
-          const trace = [
-            { x: along, y: across + (after - before) / (2 * (2 * gradient - before - after)) },
-          ];
-          extendTrace(sweep, trace, 1, slope, gradient);
-          const reference = trace[Math.min(trace.length - 1, SLOPE_WINDOW_STEPS)];
-          const backwardSlope =
-            trace.length > 1 ? (reference.y - trace[0].y) / (reference.x - along) : slope;
-          extendTrace(sweep, trace.reverse(), -1, backwardSlope, gradient);
-          if (trace.length >= MIN_POINT_COUNT) traces.push(trace);
-        }
-      }
-      current = next;
-      next = ahead;
-      before = gradient;
-      gradient = after;
+  for (let x = 2 * step; x < sweep.width - 1; x += step * STEPS_PER_SCANLINE) {
+    for (const seed of findSeeds(sweep, x)) {
+      const slope = estimateSlope(sweep, x, (seed.y + 0.5) | 0);
+      if (!(Math.abs(slope) < MAX_SLOPE)) continue;
+      const trace = [seed];
+      extendTrace(sweep, trace, step, slope);
+      const reference = trace[Math.min(trace.length - 1, MIN_POINT_COUNT_BEFORE_GAP)];
+      const measuredSlope = reference === seed ? slope : (reference.y - seed.y) / (reference.x - x);
+      extendTrace(sweep, trace.reverse(), -step, measuredSlope);
+      if (trace.length >= MIN_POINT_COUNT) traces.push(trace);
     }
   }
   return traces;
@@ -176,27 +178,26 @@ function traceSweep(sweep: Sweep): Point[][] {
  * pixels are never read, and handwriting ends a trace within a few steps.
  */
 export function traceEdges(frame: Raster, channel: Channel): Point[][] {
-  const { data, width, height, pixelsPerUnit } = frame;
+  const { data, pixelsPerUnit } = frame;
   const step = Math.max(1, Math.round(STEP_UNITS * pixelsPerUnit));
-  const createSweep = (
-    alongCount: number,
-    acrossCount: number,
-    alongStride: number,
-    acrossStride: number,
-  ): Sweep => {
-    const visited = new Uint8Array(Math.ceil(alongCount / step) * acrossCount);
-    return { data, channel, alongCount, acrossCount, alongStride, acrossStride, step, visited };
-  };
-  const toUnits = (column: number, row: number): Point => ({
-    x: (column + 0.5 - width / 2) / pixelsPerUnit,
-    y: (row + 0.5 - height / 2) / pixelsPerUnit,
-  });
+  const rowStride = frame.width * 4;
+
+  function createSweep(width: number, height: number, strideX: number, strideY: number): Sweep {
+    const visitCounts = new Uint8Array(Math.ceil(width / step) * height);
+    return { ...channel, data, width, height, strideX, strideY, step, visitCounts };
+  }
+
+  function convertToUnits(column: number, row: number): Point {
+    return {
+      x: (column + 0.5 - frame.width / 2) / pixelsPerUnit,
+      y: (row + 0.5 - frame.height / 2) / pixelsPerUnit,
+    };
+  }
+
+  const horizontal = traceSweep(createSweep(frame.width, frame.height, 4, rowStride));
+  const vertical = traceSweep(createSweep(frame.height, frame.width, rowStride, 4));
   return [
-    ...traceSweep(createSweep(width, height, 4, width * 4)).map((trace) =>
-      trace.map(({ x, y }) => toUnits(x, y)),
-    ),
-    ...traceSweep(createSweep(height, width, width * 4, 4)).map((trace) =>
-      trace.map(({ x, y }) => toUnits(y, x)),
-    ),
+    ...horizontal.map((trace) => trace.map(({ x, y }) => convertToUnits(x, y))),
+    ...vertical.map((trace) => trace.map(({ x, y }) => convertToUnits(y, x))),
   ];
 }

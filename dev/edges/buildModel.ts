@@ -9,11 +9,11 @@ import { createExamples, type TrainingExample } from "./trainingExamples";
 const WEIGHTS_PATH = "vision/edges/rankerWeights.json";
 const WEIGHT_DECIMAL_COUNT = 3;
 
-async function trainRanker(): Promise<void> {
+async function buildModel(): Promise<void> {
   const { values } = parseArgs({
     options: {
-      scenes: { type: "string", default: "6000" },
-      epochs: { type: "string", default: "12" },
+      scenes: { type: "string", default: "4500" },
+      epochs: { type: "string", default: "8" },
       cache: { type: "string", default: ".data/outline-scenes" },
     },
   });
@@ -30,4 +30,4 @@ async function trainRanker(): Promise<void> {
   writeFileSync(WEIGHTS_PATH, JSON.stringify(weights, roundWeight));
 }
 
-void trainRanker();
+void buildModel();

@@ -1,0 +1,111 @@
+import type { Point } from "@/vision/types";
+
+import { getOffset } from "./geometry";
+import { BLACK_OFFSET, type Raster } from "./raster";
+import { convertFromStrip, type SideStrip } from "./sideStrip";
+import { interpolatePeak } from "./statistics";
+
+/** A local maximum of the colour gradient across a side, in strip coordinates. */
+export interface EdgePeak extends Point {
+  /** The colour difference as a fraction of the luminance. */
+  contrast: number;
+  isDarkerOutside: boolean;
+  /** The darkening ends within three pixels, so this is not noise on a slope of shading or blur. */
+  isSharp: boolean;
+}
+
+/** A sample of a profile sums two components of three pixels. */
+const PROFILE_BLACK_OFFSET = 6 * BLACK_OFFSET;
+const MIN_PEAK_CONTRAST = 0.008;
+
+/** Red and blue levels across a side, each summed over three pixels along it. */
+interface ColorProfile {
+  reds: number[];
+  blues: number[];
+  firstOffset: number;
+  offsetStep: number;
+}
+
+/** Walks along the pixel row or column nearest the strip's normal, which needs no interpolation. */
+function sampleProfile(
+  detail: Raster,
+  strip: SideStrip,
+  x: number,
+  minOffset: number,
+  maxOffset: number,
+): ColorProfile {
+  const { data, width, height, pixelsPerUnit } = detail;
+  const { normalX, normalY } = strip.line;
+  const middle = convertFromStrip(strip, x, (minOffset + maxOffset) / 2);
+  const column = Math.floor(middle.x * pixelsPerUnit + width / 2);
+  const row = Math.floor(middle.y * pixelsPerUnit + height / 2);
+  const middleOffset = getOffset(strip.line, {
+    x: (column + 0.5 - width / 2) / pixelsPerUnit,
+    y: (row + 0.5 - height / 2) / pixelsPerUnit,
+  });
+  const horizontal = { position: column, size: width, stride: 4, cosine: normalX };
+  const vertical = { position: row, size: height, stride: width * 4, cosine: normalY };
+  const across = Math.abs(normalX) > Math.abs(normalY) ? horizontal : vertical;
+  const along = across === horizontal ? vertical : horizontal;
+  const direction = Math.sign(across.cosine);
+  const offsetStep = Math.abs(across.cosine) / pixelsPerUnit;
+  const profile: ColorProfile = { reds: [], blues: [], firstOffset: 0, offsetStep };
+  if (along.position < 1 || along.position > along.size - 2) return profile;
+
+  const { reds, blues } = profile;
+  const { stride } = along;
+  const reach = Math.ceil((maxOffset - minOffset) / 2 / offsetStep) + 2;
+  for (let step = -reach; step <= reach; step++) {
+    const position = across.position + step * direction;
+    if (position < 0 || position >= across.size) continue;
+    if (reds.length === 0) profile.firstOffset = middleOffset + step * offsetStep;
+    const index = position * across.stride + along.position * stride;
+    reds.push(data[index - stride] + data[index] + data[index + stride]);
+    blues.push(data[index - stride + 2] + data[index + 2] + data[index + stride + 2]);
+  }
+  return profile;
+}
+
+/** Positive if the profile gets darker at `sample`, and 0 beyond its ends. */
+function getDarkening({ reds, blues }: ColorProfile, sample: number): number {
+  if (sample < 1 || sample > reds.length - 2) return 0;
+  return reds[sample - 1] + blues[sample - 1] - reds[sample + 1] - blues[sample + 1];
+}
+
+/** The edges that cross the strip's normal at `x`, from `minOffset` to `maxOffset`. */
+export function findEdgePeaks(
+  detail: Raster,
+  strip: SideStrip,
+  x: number,
+  minOffset: number,
+  maxOffset: number,
+): EdgePeak[] {
+  const profile = sampleProfile(detail, strip, x, minOffset, maxOffset);
+  const { reds, blues, firstOffset, offsetStep } = profile;
+  const peaks: EdgePeak[] = [];
+  let before = Infinity;
+  let gradient = Infinity;
+  for (let sample = 0; sample < reds.length - 2; sample++) {
+    const red = reds[sample + 2] - reds[sample];
+    const blue = blues[sample + 2] - blues[sample];
+    const after = (red < 0 ? -red : red) + (blue < 0 ? -blue : blue);
+    const isPeak = gradient > before && gradient >= after;
+    const contrast = isPeak
+      ? gradient / (reds[sample - 1] + blues[sample - 1] + PROFILE_BLACK_OFFSET)
+      : 0;
+    if (contrast >= MIN_PEAK_CONTRAST) {
+      peaks.push({
+        x,
+        y: firstOffset + (sample + interpolatePeak(before, gradient, after)) * offsetStep,
+        contrast,
+        isDarkerOutside: getDarkening(profile, sample) > 0,
+        isSharp:
+          Math.max(Math.abs(getDarkening(profile, sample - 3)), getDarkening(profile, sample + 3)) <
+          gradient / 2,
+      });
+    }
+    before = gradient;
+    gradient = after;
+  }
+  return peaks;
+}
