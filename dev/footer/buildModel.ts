@@ -27,15 +27,24 @@ const BATCH_SIZE = 24;
 /** Rendering an example costs as much as learning from it, so the rest of a batch is replayed. */
 const NEW_EXAMPLES_PER_BATCH = 10;
 const REPLAY_BUFFER_SIZE = 4000;
-const PEAK_LEARNING_RATE = 0.002;
 const WARMUP_STEPS = 100;
-const CHECKPOINT_INTERVAL_STEPS = 1000;
+const LOG_INTERVAL_STEPS = 1000;
 
-async function trainModel(
-  stepCount: number,
-  outputPath: string,
-  initialModelPath?: string,
-): Promise<void> {
+const optionsSchema = z.object({
+  steps: z.coerce.number().int().positive().default(26000),
+  "learning-rate": z.coerce.number().positive().default(0.002),
+  /** Continues from these weights instead of random ones. */
+  "initial-model": z.string().optional(),
+  output: z.string().default("vision/footer/model.json"),
+});
+
+async function trainModel(options: z.infer<typeof optionsSchema>): Promise<void> {
+  const {
+    steps: stepCount,
+    "learning-rate": peakLearningRate,
+    "initial-model": initialModelPath,
+    output: outputPath,
+  } = options;
   const random = createRandom(1, "footer-model");
   const layers = initializeLayers(LAYER_SHAPES, INPUT_HEIGHT, random);
   if (initialModelPath) await loadWeights(layers, initialModelPath);
@@ -55,14 +64,13 @@ async function trainModel(
     );
     replayBuffer = [...replayBuffer.slice(created.length), ...created];
     lossSum += computeGradients(layers, [...created, ...replayed]);
-    applyGradients(PEAK_LEARNING_RATE * Math.min(step / WARMUP_STEPS, 1 - step / stepCount));
+    applyGradients(peakLearningRate * Math.min(step / WARMUP_STEPS, 1 - step / stepCount));
 
-    if (step % CHECKPOINT_INTERVAL_STEPS === 0) {
+    if (step % LOG_INTERVAL_STEPS === 0) {
       console.log(
-        `step ${step}/${stepCount}: loss ${(lossSum / CHECKPOINT_INTERVAL_STEPS / BATCH_SIZE).toFixed(3)}`,
+        `step ${step}/${stepCount}: loss ${(lossSum / LOG_INTERVAL_STEPS / BATCH_SIZE).toFixed(3)}`,
       );
       lossSum = 0;
-      await writeFile(`${outputPath}.tmp`, serializeModel(layers));
     }
     // The canvas library frees native memory only between turns of the event loop.
     await setImmediate();
@@ -96,17 +104,15 @@ function serializeModel(layers: ConvolutionLayer[]): string {
 async function main(): Promise<void> {
   const { values } = parseArgs({
     options: {
-      steps: { type: "string", default: "26000" },
+      steps: { type: "string" },
+      "learning-rate": { type: "string" },
       "initial-model": { type: "string" },
-      output: { type: "string", default: "vision/footer/model.json" },
+      output: { type: "string" },
     },
   });
-  await trainModel(
-    z.coerce.number().int().positive().parse(values.steps),
-    values.output,
-    values["initial-model"],
-  );
-  console.log(`Wrote ${values.output}`);
+  const options = optionsSchema.parse(values);
+  await trainModel(options);
+  console.log(`Wrote ${options.output}`);
 }
 
 main().catch((error: unknown) => {

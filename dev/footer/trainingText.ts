@@ -76,6 +76,22 @@ const DISTRACTOR_TEMPLATES = [
   "Page {c}",
 ];
 
+const LABEL_LOOKALIKE_TEMPLATES = [
+  "Paper {n}",
+  "Paper {n}",
+  "Paper {n} of {m}",
+  "PAPER {n}",
+  "Part {n}",
+  "Part {n} of {m}",
+  "PART {n}",
+  "Pages {n}",
+  "Phase {n}",
+  "Plate {n}",
+  "P{n}",
+  "P{n}",
+  "P{n}",
+];
+
 const WORDS = (
   "answer all the questions in this section write your name and class show working give reasons why " +
   "explain describe calculate which of following is a an to for with from by that each two value graph table " +
@@ -110,7 +126,10 @@ export function createFooterText(random: Random): string {
 }
 
 export function createDistractorText(random: Random): string {
-  return fillTemplate(random, random.pick(DISTRACTOR_TEMPLATES));
+  return fillTemplate(
+    random,
+    random.pick(random.boolean(0.3) ? LABEL_LOOKALIKE_TEMPLATES : DISTRACTOR_TEMPLATES),
+  );
 }
 
 function fillTemplate(random: Random, template: string): string {
@@ -122,12 +141,17 @@ function fillTemplate(random: Random, template: string): string {
 }
 
 const PAGE_ABBREVIATION_PATTERN = /\bpg\b\.?|\bp\./g;
+const PAGE_LOOKALIKE_PATTERN = /\bp(?!age\b)[a-z]+/g;
 const TOKEN_PATTERN = /(?<=\bp)age\b|\bof\b|(?<=\d) (?=\d)|\bp|[a-z]+|\S/g;
 const TOKEN_ALIASES: Record<string, string> = { "–": "-", "—": "-", "·": "|", ":": "|" };
 
 /** Converts text to the indices in `TOKENS` that the network should emit for it. */
 export function encodeLabels(text: string): number[] {
-  return (text.toLowerCase().replace(PAGE_ABBREVIATION_PATTERN, "page ").match(TOKEN_PATTERN) ?? [])
+  const spelling = text
+    .toLowerCase()
+    .replace(PAGE_ABBREVIATION_PATTERN, "page ")
+    .replace(PAGE_LOOKALIKE_PATTERN, "page x");
+  return (spelling.match(TOKEN_PATTERN) ?? [])
     .map((token) => TOKEN_ALIASES[token] ?? (TOKENS.includes(token) ? token : "x"))
     .filter((token, index, tokens) => token !== "x" || tokens[index - 1] !== "x")
     .map((token) => TOKENS.indexOf(token));

@@ -19,6 +19,7 @@ export function applyLighting(frame: RgbaImage, random: Random, settings: SceneS
     (gain) => gain * settings.brightness * 257,
   );
   const rowLight = new Int32Array(lightMap.width);
+  const pixels = new Uint8ClampedArray(frame.data.buffer, frame.data.byteOffset, frame.data.length);
   const rowLength = frame.width * 4;
 
   for (let y = 0; y < frame.height; y++) {
@@ -29,11 +30,11 @@ export function applyLighting(frame: RgbaImage, random: Random, settings: SceneS
       const below = lightMap.data[(rowStart + lightMap.width + column) * 4];
       rowLight[column] = above * (LIGHT_CELL_SIZE - weight) + below * weight;
     }
-    multiplyRow(frame.data.subarray(y * rowLength, (y + 1) * rowLength), rowLight, channelGains);
+    multiplyRow(pixels.subarray(y * rowLength, (y + 1) * rowLength), rowLight, channelGains);
   }
 }
 
-function multiplyRow(row: Uint8Array, rowLight: Int32Array, channelGains: Int32Array): void {
+function multiplyRow(row: Uint8ClampedArray, rowLight: Int32Array, channelGains: Int32Array): void {
   // Fixed point: 8 bits of light, 3 + 3 bits of interpolation and 8 bits of channel gain.
   const fractionBits = 22;
   for (let x = 0, offset = 0; offset < row.length; x++, offset += 4) {

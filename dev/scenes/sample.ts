@@ -181,7 +181,8 @@ function getSheetOverrides(
     case "letter":
       return { paper: "letter" };
     case "overfill":
-      return { layout: "table" };
+      // The frame cuts off the corners, so the code goes near the middle.
+      return { layout: "table", marker: { ...code, position: { x: 150, y: 110 } } };
     default:
       return {};
   }

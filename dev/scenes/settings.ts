@@ -59,7 +59,7 @@ export interface SceneSettings {
   hand: "thumb" | "two-thumbs" | "fingers" | "corner" | "over-writing" | null;
   /** A CSS colour. */
   skinTone: string;
-  /** The level of white paper where it is best lit, from 0 to 1. */
+  /** The level of white paper where it is best lit, from 0 to 2. Above 1 it is overexposed. */
   brightness: number;
   /** Red, green and blue gains from 0 to 1. */
   lightColor: [number, number, number];

@@ -1,4 +1,4 @@
-import decodeQR from "qr/decode.js";
+import { decodeQR } from "qr/decode.js";
 
 export function getLevel({ data, width }, { x, y }) {
   return data[(Math.floor(y) * width + Math.floor(x)) * 4 + 1];

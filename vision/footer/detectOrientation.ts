@@ -5,7 +5,7 @@ import { classifyLine, cropLine } from "./recognizeLine";
 /** The word gap is under the gap between lines, so that sideways text rarely forms a line. */
 const SCAN_OPTIONS = { pixelsPerMm: 1.6, maxWordGapMm: 3.2 };
 const EDGE_INSET_MM = 6;
-const STRIP_COUNT = 4;
+const STRIP_COUNT = 5;
 const MAX_LINES_PER_STRIP = 3;
 const MAX_LINE_COUNT = 7;
 const MIN_LINE_HEIGHT_MM = 1.8;
@@ -19,7 +19,9 @@ const DECISIVE_LOG_ODDS = 6;
 /** Enough to confirm the prior on a page with little text, but not to overrule it. */
 const SUFFICIENT_LOG_ODDS = 3;
 /** The model has seen handwriting fonts only, so it is trusted less on handwriting. */
-const HANDWRITING_WEIGHT = 0.1;
+const HANDWRITING_WEIGHT = 0.15;
+/** Suppresses hesitant answers, which pictures and illegible text produce. */
+const SHARPENING_EXPONENT = 8;
 
 /**
  * Judges from the page's text whether `view` is upright. `priorLogOdds` is positive if other
@@ -72,7 +74,16 @@ function findSampleLines(view: PageView, stripIndex: number): Box[] {
 function getUprightLogOdds(view: PageView, line: Box): number {
   const styles = classifyLine(cropLine(view, line));
   if (!styles) return 0;
-  const upright = styles.print + HANDWRITING_WEIGHT * styles.handwriting;
-  const inverted = styles.invertedPrint + HANDWRITING_WEIGHT * styles.invertedHandwriting;
-  return Math.log((upright + PROBABILITY_FLOOR) / (inverted + PROBABILITY_FLOOR));
+  return Math.log(
+    weighEvidence(styles.print, styles.handwriting) /
+      weighEvidence(styles.invertedPrint, styles.invertedHandwriting),
+  );
+}
+
+function weighEvidence(printProbability: number, handwritingProbability: number): number {
+  return (
+    PROBABILITY_FLOOR +
+    printProbability ** SHARPENING_EXPONENT +
+    HANDWRITING_WEIGHT * handwritingProbability ** SHARPENING_EXPONENT
+  );
 }

@@ -2,6 +2,11 @@ import type { GrayImage } from "@/vision/types";
 
 import type { Sequence } from "./network";
 
+export interface NormalizedLine extends Sequence {
+  /** The ink reaches the crop's top or bottom, so the crop holds only part of something. */
+  isClipped: boolean;
+}
+
 /** The height in pixels of a line's crop, padding included. */
 export const CROP_HEIGHT = 32;
 /**
@@ -27,7 +32,7 @@ const NOISE_FLOOR = 0.1;
  * Converts a crop to the network's input: one frame per column, with the ink scaled to a fixed
  * height and to a darkness of 1. Returns null if the middle of the crop holds no line of ink.
  */
-export function normalizeLine(crop: GrayImage): Sequence | null {
+export function normalizeLine(crop: GrayImage): NormalizedLine | null {
   const { width, height } = crop;
   const { darkness, rowPeaks, paperDarkness } = measureDarkness(crop);
   const middleRow = height >> 1;
@@ -73,7 +78,12 @@ export function normalizeLine(crop: GrayImage): Sequence | null {
         (left + (right - left) * (x - (x | 0)) - floor) / contrast;
     }
   }
-  return { values, frameCount, channelCount: INPUT_HEIGHT };
+  return {
+    values,
+    frameCount,
+    channelCount: INPUT_HEIGHT,
+    isClipped: top === 0 || bottom === height,
+  };
 }
 
 /** Divides out the paper, which is interpolated between the crop's top and bottom rows. */

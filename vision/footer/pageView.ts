@@ -15,7 +15,7 @@ export interface PageView {
   topLeftIndex: QuarterTurns;
   widthMm: number;
   heightMm: number;
-  renderBox(box: Box, pixelsPerMm: number, horizontalStretch?: number): GrayImage;
+  renderBox(box: Box, pixelsPerMm: number): GrayImage;
 }
 
 const LONG_SIDE_MM = 297;
@@ -35,7 +35,7 @@ export function createPageView(page: PageSampler, topLeftIndex: QuarterTurns): P
     topLeftIndex,
     widthMm,
     heightMm,
-    renderBox: ({ left, top, right, bottom }, pixelsPerMm, horizontalStretch = 1) =>
+    renderBox: ({ left, top, right, bottom }, pixelsPerMm) =>
       page.renderRegion(
         [
           toSamplerPoint(left, top),
@@ -43,7 +43,7 @@ export function createPageView(page: PageSampler, topLeftIndex: QuarterTurns): P
           toSamplerPoint(right, bottom),
           toSamplerPoint(left, bottom),
         ],
-        Math.round((right - left) * pixelsPerMm * horizontalStretch),
+        Math.round((right - left) * pixelsPerMm),
         Math.round((bottom - top) * pixelsPerMm),
       ),
   };

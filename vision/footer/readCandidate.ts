@@ -1,5 +1,8 @@
+import { TOKENS } from "./classes";
 import type { RegionLayout } from "./findTextLines";
 import { getCenterOffset, hasCoveredEnd, isPageNumberPosition } from "./footerLayout";
+import { CROP_PADDING } from "./normalizeLine";
+import { computeNumberConfidence } from "./numberConfidence";
 import {
   type Box,
   doBoxesOverlap,
@@ -24,12 +27,20 @@ export interface Candidate extends ParsedFooter {
 const MAX_READ_ASPECT = 13;
 const MAX_UNSCREENED_ASPECT = 7.5;
 const SCREENING_ASPECT = 1;
+const LABEL_WIDTH_IN_DIGITS = 3.7;
 
-const CERTAIN_PROBABILITY = 0.995;
-const MIN_PROBABILITY = 0.7;
-const MIN_MEAN_PROBABILITY = 0.9;
-const SECOND_READING_STRETCH = 1.17;
+const MIN_NUMBER_CONFIDENCE = 0.98;
+/** Nothing else resembles "Page 4 of 12", but "Page 4" could be "Paper 4" and "58" could be "5B". */
+const MIN_TEXT_PROBABILITY = {
+  labelledWithCount: 0.25,
+  labelled: 0.75,
+  punctuated: 0.75,
+  bare: 0.9,
+};
+/** Per digit and for the label, in line heights. A narrower "p. 4" is a code such as "P4". */
+const MIN_LABELLED_ASPECT = { label: 1.1, digit: 0.5 };
 
+const MIN_CANDIDATE_TEXT_PROBABILITY = 0.15;
 const MIN_CANDIDATE_PRINT_PROBABILITY = 0.3;
 const MIN_OFF_CENTER_PRINT_PROBABILITY = 0.7;
 /** Handwriting is rarely centred this exactly, so there the style needs less proof. */
@@ -37,6 +48,8 @@ const EXACT_CENTER_OFFSET_MM = 2;
 const REVERSIBLE_TEXT_PATTERN = /^[-/01689]+$/;
 
 export function readCandidate(view: PageView, layout: RegionLayout, line: Box): Candidate | null {
+  const isTooShortForLabel = !hasRoomForLabel(line, 1);
+  if (isTooShortForLabel && !isPageNumberPosition(view, layout, line, false)) return null;
   // A long line can only end in its page number, as in "Biology Paper 2 - Page 4 of 12".
   if (getWidth(line) > MAX_UNSCREENED_ASPECT * getHeight(line) && !endsWithDigit(view, line))
     return null;
@@ -50,7 +63,10 @@ export function readCandidate(view: PageView, layout: RegionLayout, line: Box): 
   const isReversible = REVERSIBLE_TEXT_PATTERN.test(reading.text);
   const printProbability = reading.styles.print + (isReversible ? reading.styles.invertedPrint : 0);
   if (printProbability < MIN_CANDIDATE_PRINT_PROBABILITY) return null;
+  if (reading.textProbability < MIN_CANDIDATE_TEXT_PROBABILITY) return null;
   if (!isLabelled && !isPageNumberPosition(view, layout, line, isBare)) return null;
+
+  if (isLabelled && !hasRoomForLabel(line, String(parsed.pageNo).length)) return null;
 
   const isPrinted =
     printProbability >= MIN_OFF_CENTER_PRINT_PROBABILITY ||
@@ -65,35 +81,58 @@ export function readCandidate(view: PageView, layout: RegionLayout, line: Box): 
       isPrinted &&
       !touchesGraphic &&
       !hasCoveredEnd(view, line) &&
-      confirmReading(view, tail, reading, parsed),
+      isReadingCertain(reading, parsed) &&
+      areFivesConfirmed(view, tail, reading.text),
     uprightEvidence: isReversible ? "weak" : irreversibleEvidence,
   };
 }
 
-/** Accepts a reading that is nearly certain, or that a second one at another width repeats. */
-function confirmReading(
-  view: PageView,
-  line: Box,
-  reading: LineReading,
-  parsed: ParsedFooter,
-): boolean {
-  // Nothing else resembles "4 of 12", so only its digits are in doubt. "Page 4" could be "Paper 4".
-  const isDistinctive = parsed.form === "labelled" && parsed.pageCount !== null;
-  const getProbability = (item: LineReading) =>
-    isDistinctive ? item.digitProbability : item.textProbability;
-  if (getProbability(reading) >= CERTAIN_PROBABILITY) return true;
-  if (getProbability(reading) < MIN_PROBABILITY) return false;
-
-  const secondReading = recognizeLine(cropLine(view, line, SECOND_READING_STRETCH));
+function isReadingCertain(reading: LineReading, { form, pageCount }: ParsedFooter): boolean {
+  const minTextProbability =
+    MIN_TEXT_PROBABILITY[form === "labelled" && pageCount !== null ? "labelledWithCount" : form];
   return (
-    secondReading?.text === reading.text &&
-    (getProbability(reading) + getProbability(secondReading)) / 2 >= MIN_MEAN_PROBABILITY
+    reading.textProbability >= minTextProbability &&
+    computeNumberConfidence(reading) >= MIN_NUMBER_CONFIDENCE
+  );
+}
+
+/**
+ * The descender in "Page" shrinks the digits until a flat-topped 3 can pass for a 5. So the digits
+ * are read again without the label, at full height.
+ */
+function areFivesConfirmed(view: PageView, line: Box, text: string): boolean {
+  const numberText = /^page(.*5.*)$/.exec(text)?.[1];
+  if (!numberText) return true;
+  const spaceWidths = numberText.includes("of") ? 1.1 : 0.5;
+  const labelFraction =
+    LABEL_WIDTH_IN_DIGITS / (LABEL_WIDTH_IN_DIGITS + spaceWidths + numberText.length);
+  const left = line.left + labelFraction * getWidth(line) + CROP_PADDING.x * getHeight(line);
+  const reading = recognizeLine(cropLine(view, { ...line, left }));
+  const getDigits = (value: string) => value.replace(/\D/g, "");
+  const isThreeOrFiveAmbiguous = (probabilities: number[]) =>
+    Math.min(probabilities[TOKENS.indexOf("3")], probabilities[TOKENS.indexOf("5")]) >
+    1 - MIN_NUMBER_CONFIDENCE;
+  return (
+    reading !== null &&
+    getDigits(reading.text).endsWith(getDigits(numberText)) &&
+    !reading.frames.some(isThreeOrFiveAmbiguous)
+  );
+}
+
+function hasRoomForLabel(line: Box, digitCount: number): boolean {
+  return (
+    getWidth(line) >=
+    (MIN_LABELLED_ASPECT.label + digitCount * MIN_LABELLED_ASPECT.digit) * getHeight(line)
   );
 }
 
 function endsWithDigit(view: PageView, line: Box): boolean {
   const reading = recognizeLine(cropLine(view, getLineEnd(line, SCREENING_ASPECT)));
-  return reading !== null && /\d$/.test(reading.text);
+  return (
+    reading !== null &&
+    /\d$/.test(reading.text) &&
+    reading.styles.print >= MIN_CANDIDATE_PRINT_PROBABILITY
+  );
 }
 
 function getLineEnd(line: Box, maxAspect: number): Box {

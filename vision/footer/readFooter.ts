@@ -25,14 +25,14 @@ export function readFooter(page: PageSampler): FooterResult {
   const [portraitViews, landscapeViews] =
     page.aspectRatio <= 1 ? [unturnedViews, turnedViews] : [turnedViews, unturnedViews];
   return (
-    readOppositeViews(portraitViews, page.hasOutline) ??
-    readOppositeViews(landscapeViews, page.hasOutline) ??
+    readPortraitPage(portraitViews, page.hasOutline) ??
+    readLandscapePage(landscapeViews, page.hasOutline) ??
     UNKNOWN_RESULT
   );
 }
 
 /** Tries two views that are half a turn apart. Returns null if neither is known to be upright. */
-function readOppositeViews([first, second]: PageView[], hasOutline: boolean): FooterResult | null {
+function readPortraitPage([first, second]: PageView[], hasOutline: boolean): FooterResult | null {
   const firstReading = readBottomMargin(first, hasOutline);
   const secondReading = firstReading ? null : readBottomMargin(second, hasOutline);
   const reading = firstReading ?? secondReading;
@@ -51,4 +51,15 @@ function readOppositeViews([first, second]: PageView[], hasOutline: boolean): Fo
   // The opposite margin is still unread only if the first one seemed to hold a number.
   const oppositeReading = firstReading && readBottomMargin(oppositeView, hasOutline);
   return { footer: oppositeReading?.footer ?? null, topLeftIndex: oppositeView.topLeftIndex };
+}
+
+/** Landscape pages are rare, so their margin is read only once the text shows that it is one. */
+function readLandscapePage([first, second]: PageView[], hasOutline: boolean): FooterResult | null {
+  const orientation = detectOrientation(first, 0);
+  if (orientation === null) return null;
+  const view = orientation === "upright" ? first : second;
+  return {
+    footer: readBottomMargin(view, hasOutline)?.footer ?? null,
+    topLeftIndex: view.topLeftIndex,
+  };
 }

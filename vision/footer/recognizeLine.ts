@@ -1,6 +1,6 @@
 import type { GrayImage } from "@/vision/types";
 
-import { BLANK_INDEX, TOKENS, LINE_STYLES, type LineStyle } from "./classes";
+import { TOKENS, LINE_STYLES, type LineStyle } from "./classes";
 import { computeLabelProbability, decodeBestPath } from "./ctc";
 import layers from "./model.json";
 import { applyLayer, getTokenProbabilities, getStyleProbabilities, type Sequence } from "./network";
@@ -13,32 +13,29 @@ export interface LineReading {
   /** Spelled in `TOKENS`, so "Page 4 of 12" is "page4of12" and "[4]" is "x4x". */
   text: string;
   textProbability: number;
-  /** The probability that the digits in `text` are right, whatever stands between them. */
-  digitProbability: number;
+  labels: number[];
+  /** One distribution over `TOKENS` for each frame. */
+  frames: number[][];
   styles: StyleProbabilities;
 }
 
-const LAST_DIGIT_INDEX = TOKENS.indexOf("9");
-
-export function cropLine(view: PageView, line: Box, horizontalStretch = 1): GrayImage {
+export function cropLine(view: PageView, line: Box): GrayImage {
   const height = getHeight(line);
   const box = expandBox(line, height * CROP_PADDING.x, height * CROP_PADDING.y);
-  return view.renderBox(box, CROP_HEIGHT / getHeight(box), horizontalStretch);
+  return view.renderBox(box, CROP_HEIGHT / getHeight(box));
 }
 
-/** Returns null if the crop holds no line of ink. */
+/** Returns null if the crop holds no whole line of ink. */
 export function recognizeLine(crop: GrayImage): LineReading | null {
   const output = runModel(crop);
   if (!output) return null;
   const frames = getTokenProbabilities(output);
   const labels = decodeBestPath(frames);
   return {
-    text: labels.map((label) => TOKENS[label]).join(""),
+    text: spellLabels(labels),
     textProbability: computeLabelProbability(frames, labels),
-    digitProbability: computeLabelProbability(
-      frames.map(mergeNonDigitsIntoBlank),
-      labels.filter((label) => label <= LAST_DIGIT_INDEX),
-    ),
+    labels,
+    frames,
     styles: getStyles(output),
   };
 }
@@ -51,7 +48,7 @@ export function classifyLine(crop: GrayImage): StyleProbabilities | null {
 
 function runModel(crop: GrayImage): Sequence | null {
   const input = normalizeLine(crop);
-  return input && layers.reduce(applyLayer, input);
+  return input && !input.isClipped ? layers.reduce<Sequence>(applyLayer, input) : null;
 }
 
 function getStyles(output: Sequence): StyleProbabilities {
@@ -61,9 +58,6 @@ function getStyles(output: Sequence): StyleProbabilities {
   ) as StyleProbabilities;
 }
 
-function mergeNonDigitsIntoBlank(probabilities: number[]): number[] {
-  const merged = probabilities.slice(0, LAST_DIGIT_INDEX + 1);
-  for (let index = merged.length; index < probabilities.length; index++)
-    merged[BLANK_INDEX] += probabilities[index];
-  return merged;
+export function spellLabels(labels: number[]): string {
+  return labels.map((label) => TOKENS[label]).join("");
 }

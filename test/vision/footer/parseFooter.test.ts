@@ -38,6 +38,8 @@ describe("parseFooter", () => {
     "(4)",
     "4.",
     "P4",
+    "Paper 4",
+    "Part 1 of 2",
     "-4",
     "4 marks",
     "Continued on page 4",
