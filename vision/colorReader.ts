@@ -9,7 +9,9 @@ export interface Color {
   level: number;
 }
 
-/** Returns the colour at a position in photo pixels, or at the nearest position inside the photo. */
+/**
+ * Returns the colour at a position in photo pixels, or at the nearest position inside the photo.
+ */
 export type ColorReader = (point: Point) => Color;
 
 /** `image` is the photo at any scale. */

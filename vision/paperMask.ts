@@ -9,9 +9,9 @@ function listBorderVertices({ width, height }: GrayImage): number[] {
 }
 
 /**
- * Marks with 1 the vertices of `levels` that show bare paper. A shadow either enters from the border
- * or darkens gradually, so a flood fill from the border that never steps abruptly down reaches all of
- * it. What remains is content: a picture, a shaded area, a QR code.
+ * Marks with 1 the vertices of `levels` that show bare paper. A shadow either enters from the
+ * border or darkens gradually, so a flood fill from the border that never steps abruptly down
+ * reaches all of it. What remains is content: a picture, a shaded area, a QR code.
  */
 export function createPaperMask(levels: GrayImage): Uint8Array {
   const { data, width } = levels;

@@ -17,7 +17,6 @@ export interface PhotoImages {
   readonly reduced: SkImage;
   /** For fine detail and the stored page. Decoded on first use: a preview never needs it. */
   loadFull(): Promise<SkImage>;
-  /** No call to `loadFull` may be pending. */
   dispose(): void;
 }
 
@@ -31,18 +30,13 @@ export async function loadPhotoImages(skia: SkiaApi, source: EncodedImage): Prom
     throw error;
   }
 
-  let full: SkImage | undefined;
   let fullPromise: Promise<SkImage> | undefined;
-  async function decodeFull() {
-    try {
-      full = await source.decode(limitSize(source, FULL_LONG_SIDE));
-      return full;
-    } catch (error) {
+  const decodeFull = () =>
+    source.decode(limitSize(source, FULL_LONG_SIDE)).catch((error: unknown) => {
       // A full disk can fail the codec, so the next call tries again.
       fullPromise = undefined;
       throw error;
-    }
-  }
+    });
 
   return {
     skia,
@@ -50,7 +44,11 @@ export async function loadPhotoImages(skia: SkiaApi, source: EncodedImage): Prom
     reduced,
     loadFull: () => (fullPromise ??= decodeFull()),
     dispose() {
-      full?.dispose();
+      // A failed decode has nothing to dispose, and `loadFull` has reported it.
+      fullPromise?.then(
+        (full) => full.dispose(),
+        () => {},
+      );
       reduced.dispose();
       source.dispose();
     },

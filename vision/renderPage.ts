@@ -34,8 +34,9 @@ const GRAY_COLORS: SkColor[] = Array.from({ length: 256 }, (_, level) => {
 export type RenderPlan = Omit<PageOverview, "pixels">;
 
 /**
- * Dividing by the illumination is split in two, because a vertex colour cannot exceed 1: the colours
- * dim the whole page to its darkest level, and the gray transform lifts that level to white.
+ * Dividing by the illumination is split in two, because a vertex colour cannot exceed 1: the
+ * colours dim the whole page to its darkest level, and the gray transform lifts that level to
+ * white.
  */
 function createLightCorrection({ illumination: { data }, ink }: RenderPlan): {
   colors: SkColor[];
@@ -75,14 +76,14 @@ export async function renderCleanPage(
   skia: SkiaApi,
   image: SkImage,
   photoSize: Size,
-  overview: RenderPlan,
+  plan: RenderPlan,
 ): Promise<SkImage> {
-  const { geometry, illumination } = overview;
+  const { geometry, illumination } = plan;
   const size = createSize(geometry.aspectRatio, PAGE_LONG_SIDE);
   const cellCount = { width: illumination.width - 1, height: illumination.height - 1 };
   const positions = createGridPositions(size, cellCount);
   const photoPoints = projectGrid(geometry, WHOLE_PAGE, cellCount);
-  const { colors, grayTransform } = createLightCorrection(overview);
+  const { colors, grayTransform } = createLightCorrection(plan);
 
   const surface = createSurface(skia, size);
   try {

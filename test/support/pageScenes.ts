@@ -47,7 +47,9 @@ export async function decodeGray(jpeg: Uint8Array): Promise<GrayImage> {
   return { data, width: info.width, height: info.height };
 }
 
-/** A percentile (0 is the darkest pixel) of the levels in `box`, which is in fractions of `image`. */
+/**
+ * A percentile (0 is the darkest pixel) of the levels in `box`, which is in fractions of `image`.
+ */
 export function getLevel({ data, width, height }: GrayImage, box: Box, fraction: number): number {
   const [left, top, right, bottom] = box.map((value, index) =>
     Math.round(value * (index % 2 === 0 ? width : height)),

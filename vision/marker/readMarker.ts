@@ -9,8 +9,8 @@ import { findCodeCandidates } from "./findCodeCandidates";
 
 const MAX_CANDIDATE_COUNT = 6;
 /**
- * Candidates with this score or this coverage are always decoded, so that a second, different marker
- * is seen. The others are decoded only until one marker is found.
+ * Candidates with this score or this coverage are always decoded, so that a second, different
+ * marker is seen. The others are decoded only until one marker is found.
  */
 const LIKELY_SCORE = 0.55;
 const DARK_COVERAGE = 0.35;

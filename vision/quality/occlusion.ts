@@ -3,7 +3,9 @@ import type { Point } from "@/vision/types";
 
 import { type PageSurface, SAMPLE_SPACING_MM } from "./surface";
 
-/** Relative to paper, skin of every tone reflects at least this much less green and blue than red. */
+/**
+ * Relative to paper, skin of every tone reflects at least this much less green and blue than red.
+ */
 const MIN_GREEN_DEFICIT = 0.07;
 const MIN_BLUE_DEFICIT = 0.11;
 /** Fingers that hold a page down stay within this distance of its edges. */
@@ -35,7 +37,9 @@ function getNeighbors(index: number, width: number): number[] {
   return [index - 1, index + 1, index - width, index + width];
 }
 
-/** Flood-fills skin colour from the border: a hand enters from outside, unlike a printed picture. */
+/**
+ * Flood-fills skin colour from the border: a hand enters from outside, unlike a printed picture.
+ */
 function findSkinRegion({ width, height, colors, paper }: PageSurface) {
   const region = new Set<number>();
   const boundary: [inside: number, outside: number][] = [];
@@ -57,7 +61,9 @@ function findSkinRegion({ width, height, colors, paper }: PageSurface) {
   return { region, boundary };
 }
 
-/** Whether the colour changes from skin to paper within about 3 mm, somewhere between two points. */
+/**
+ * Whether the colour changes from skin to paper within about 3 mm, somewhere between two points.
+ */
 function isAbruptChange(from: Point, to: Point, paper: Color, readColor: ColorReader): boolean {
   const deficits: number[] = [];
   for (let step = -1; step <= BOUNDARY_STEP_COUNT + 1; step++) {

@@ -18,7 +18,9 @@ export type PageSampler = (
   options?: TextureOptions,
 ) => RgbaImage;
 
-/** `images` are the photo at increasing scales. Each call uses the smallest that is sharp enough. */
+/**
+ * `images` are the photo at increasing scales. Each call uses the smallest that is sharp enough.
+ */
 export function createPageSampler(skia: SkiaApi, images: SkImage[], photoSize: Size): PageSampler {
   return (geometry, region, size, options) => {
     const cellCount = {
