@@ -6,6 +6,8 @@ import weights from "./rankerWeights.json";
 import { applySoftmax } from "./statistics";
 
 const FINALIST_COUNT = 8;
+/** Below 1, because many unlikely proposals would otherwise add up to a real doubt. */
+const TEMPERATURE = 0.7;
 const MIN_PROBABILITY = 0.003;
 /** Outlines that differ by less than this are the same answer: refinement settles the rest. */
 const NEGLIGIBLE_COST = 0.1;
@@ -31,7 +33,7 @@ export function chooseProposal(
         features,
       ).score,
   );
-  const ranking = applySoftmax(scores)
+  const ranking = applySoftmax(scores.map((score) => score / TEMPERATURE))
     .map((probability, index) => ({ probability, proposal: proposals[index] }))
     .filter(({ probability }) => probability > MIN_PROBABILITY)
     .sort((a, b) => b.probability - a.probability);

@@ -11,6 +11,8 @@ import {
 export interface Cycle {
   sides: SideCandidate[];
   support: number;
+  /** The sum of the sides' distances from the centre. */
+  totalDistance: number;
 }
 
 /** Where one candidate ends and the next one clockwise starts. */
@@ -78,20 +80,32 @@ export function enumerateCycles(frame: Raster, candidates: SideCandidate[]): Cyc
     for (const a of cornersFrom[firstIndex]) {
       if (a.nextIndex < firstIndex) continue;
       const second = candidates[a.nextIndex];
+      const firstSupports = closingCorners.map((d) =>
+        d ? getSideSupport(first, d, a) : -Infinity,
+      );
       for (const b of cornersFrom[a.nextIndex]) {
         const secondSupport = getSideSupport(second, a, b);
         if (b.nextIndex < firstIndex || secondSupport === -Infinity) continue;
         const third = candidates[b.nextIndex];
-        for (const c of cornersFrom[b.nextIndex]) {
+        const thirdCorners = cornersFrom[b.nextIndex];
+        const distance = first.line.distance + second.line.distance + third.line.distance;
+        for (let cornerIndex = 0; cornerIndex < thirdCorners.length; cornerIndex++) {
+          const c = thirdCorners[cornerIndex];
           const d = closingCorners[c.nextIndex];
-          if (!d || c.nextIndex < firstIndex) continue;
+          const firstSupport = firstSupports[c.nextIndex];
+          if (!d || c.nextIndex < firstIndex || firstSupport === -Infinity) continue;
           const fourth = candidates[c.nextIndex];
           const support =
+            firstSupport +
             secondSupport +
             getSideSupport(third, b, c) +
-            getSideSupport(fourth, c, d) +
-            getSideSupport(first, d, a);
-          if (support > 0) found.push({ sides: [first, second, third, fourth], support });
+            getSideSupport(fourth, c, d);
+          if (support <= 0) continue;
+          found.push({
+            sides: [first, second, third, fourth],
+            support,
+            totalDistance: distance + fourth.line.distance,
+          });
         }
       }
     }

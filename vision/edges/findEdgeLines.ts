@@ -4,6 +4,7 @@ import type { Point } from "@/vision/types";
 import { sampleCrossSection, sampleSurface } from "./crossSection";
 import { fitLine, getOffset, getPosition, joinPoints, type Line } from "./geometry";
 import { type Color, getChromaDistance, type Raster } from "./raster";
+import type { SearchLimits } from "./searchLimits";
 import { type Channel, traceEdges } from "./traceEdges";
 
 /** A straight or gently bowed edge, and the traced points that it was fitted to. */
@@ -15,14 +16,11 @@ export interface EdgeLine {
 }
 
 const MIN_SEGMENT_POINT_COUNT = 5;
-const MAX_SEGMENT_COUNT = 160;
 /** Straight traces of this length occur by chance in writing, so it earns no weight. */
 const CHANCE_LENGTH = 8;
 const MIN_EDGE_WEIGHT = 1.5;
 /** A line closer than this to the centre has no clear inside. */
 export const MIN_CENTER_DISTANCE = 6;
-/** On 300 generated scenes, 11 lines recovered only one more page than 8 did. */
-const MAX_LINES_PER_DIRECTION = 9;
 /** 37 degrees. */
 const SAME_DIRECTION_COSINE = 0.8;
 /** 8 degrees. */
@@ -143,7 +141,7 @@ function mergeSegments(segments: EdgeLine[]): EdgeLine[] {
 }
 
 /** Keeps the best few lines that face each way, so that ruled lines cannot crowd out a faint side. */
-function selectEdges(edges: EdgeLine[]): EdgeLine[] {
+function selectEdges(edges: EdgeLine[], linesPerDirection: number): EdgeLine[] {
   // The page's edge lies beyond everything printed on it, so distance from the centre counts.
   const getPriority = (edge: EdgeLine) => edge.weight * (edge.line.distance + 40);
   const selected: EdgeLine[] = [];
@@ -153,19 +151,21 @@ function selectEdges(edges: EdgeLine[]): EdgeLine[] {
     const rivals = selected.filter(
       ({ line }) => line.normalX * normalX + line.normalY * normalY > SAME_DIRECTION_COSINE,
     );
-    if (rivals.length < MAX_LINES_PER_DIRECTION) selected.push(edge);
+    if (rivals.length < linesPerDirection) selected.push(edge);
   }
   return selected;
 }
 
 /** Finds the lines that could be sides of the page. */
-export function findEdgeLines(frame: Raster, paper: Color): EdgeLine[] {
+export function findEdgeLines(frame: Raster, paper: Color, limits: SearchLimits): EdgeLine[] {
   const segments = [LUMINANCE, createChromaChannel(paper)]
-    .flatMap((channel) => traceEdges(frame, channel))
+    .flatMap((channel) => traceEdges(frame, channel, limits.stepsPerScanline))
     .flatMap(splitTrace)
+    .sort((a, b) => b.length - a.length)
+    .slice(0, 2 * limits.segmentCount)
     .map((points) => createSegment(frame, paper, points))
     .filter(({ line }) => line.distance >= MIN_CENTER_DISTANCE)
     .sort((a, b) => b.weight - a.weight)
-    .slice(0, MAX_SEGMENT_COUNT);
-  return selectEdges(mergeSegments(segments));
+    .slice(0, limits.segmentCount);
+  return selectEdges(mergeSegments(segments), limits.linesPerDirection);
 }

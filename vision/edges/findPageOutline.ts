@@ -5,6 +5,7 @@ import { findBrightRegion } from "./findBrightRegion";
 import { MIN_CENTER_DISTANCE } from "./findEdgeLines";
 import { findProposals } from "./findProposals";
 import { getOffset } from "./geometry";
+import { isPrintedBox } from "./isPrintedBox";
 import { getArea } from "./polygon";
 import { getLargestOverrun, getWeakestSupport, type QuadProposal } from "./proposeQuads";
 import {
@@ -114,6 +115,7 @@ export function findPageOutline(request: OutlineRequest): PageOutline | null {
   if (!isWorthCropping(detection.proposal, frame)) return null;
 
   const sides = fitSides(detection.proposal);
+  if (isPrintedBox(detection.detail, detection.proposal, sides)) return null;
   return createOutline(
     effort === "shot" ? refineSides(detection.detail, sides) : sides,
     detection.center,

@@ -3,11 +3,10 @@ import { findEdgeLines } from "./findEdgeLines";
 import { estimatePaperColor } from "./paperColor";
 import { proposeQuads, type QuadProposal } from "./proposeQuads";
 import type { Raster } from "./raster";
+import { SEARCH_LIMITS } from "./searchLimits";
 import { createSideCandidates } from "./sideCandidates";
 import { createSurfaceMap } from "./surfaceMap";
 import type { OutlineEffort } from "./types";
-
-const MAX_PROPOSAL_COUNT: Record<OutlineEffort, number> = { preview: 40, shot: 100 };
 
 /**
  * The possible outlines around the photo's centre, and the evidence for each. The ranker is fitted
@@ -18,9 +17,10 @@ export function findProposals(
   detail: Raster,
   effort: OutlineEffort,
 ): { proposals: QuadProposal[]; features: ProposalFeatures } {
+  const limits = SEARCH_LIMITS[effort];
   const paper = estimatePaperColor(frame);
-  const candidates = createSideCandidates(frame, paper, findEdgeLines(frame, paper));
-  const proposals = proposeQuads(frame, candidates, MAX_PROPOSAL_COUNT[effort]);
+  const candidates = createSideCandidates(frame, paper, findEdgeLines(frame, paper, limits));
+  const proposals = proposeQuads(frame, candidates, limits.proposalCount);
   const surfaces = createSurfaceMap(detail, paper);
   return { proposals, features: describeProposals({ detail, paper, surfaces }, proposals) };
 }

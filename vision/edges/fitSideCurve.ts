@@ -12,6 +12,8 @@ const OUTWARD_REACH = 7;
 const MIN_RELATIVE_CONTRAST = 0.25;
 /** Darker than this, the side runs over a thumb or the gap of a torn corner. */
 const MIN_RELATIVE_PAPER_LEVEL = 0.88;
+const MAX_SLOPE = 0.33;
+const MAX_SLOPE_CHANGE = 0.15;
 const STIFFNESS = 0.01;
 const MIN_POINT_COUNT = 6;
 
@@ -45,6 +47,32 @@ function findBestPeak(
 }
 
 /**
+ * Fills gaps in `peaks`, from the middle in `direction`, where the edge bends away smoothly, as it
+ * does into a gutter. A thumb or a folded corner turns too sharply to be followed.
+ */
+function followEdge(
+  detail: Raster,
+  strip: SideStrip,
+  peaks: (EdgePeak | undefined)[],
+  minContrast: number,
+  direction: 1 | -1,
+): void {
+  const spacing = (2 * strip.halfLength) / STATIONS.length;
+  for (let index = STATIONS.length / 2; index >= 0 && index < STATIONS.length; index += direction) {
+    const last = peaks[index - direction];
+    const secondLast = peaks[index - 2 * direction];
+    if (peaks[index] || !last || !secondLast) continue;
+    const predicted = 2 * last.y - secondLast.y;
+    const peak = findBestPeak(detail, strip, STATIONS[index], predicted);
+    if (!peak || peak.contrast < minContrast) continue;
+    const isSmooth =
+      Math.abs(peak.y - predicted) < MAX_SLOPE_CHANGE * spacing &&
+      Math.abs(peak.y - last.y) < MAX_SLOPE * spacing;
+    if (isSmooth) peaks[index] = peak;
+  }
+}
+
+/**
  * Moves `curve` onto the edge beside it in the detail image. Where it runs over bare paper, as when
  * a curled edge was traced only in part, it moves out to the next edge.
  */
@@ -61,20 +89,21 @@ export function snapCurveToEdge(detail: Raster, strip: SideStrip, curve: Polynom
   });
   const minPaperLevel = MIN_RELATIVE_PAPER_LEVEL * getMedian(insideLevels);
 
-  const points = peaks
+  const minContrast = MIN_RELATIVE_CONTRAST * edgeContrast;
+  const edgePeaks = peaks.map((peak) => (peak && peak.contrast >= minContrast ? peak : undefined));
+  followEdge(detail, strip, edgePeaks, 2 * minContrast, 1);
+  followEdge(detail, strip, edgePeaks, 2 * minContrast, -1);
+
+  const points = edgePeaks
     .map((peak, index) => {
-      if (peak && peak.contrast >= MIN_RELATIVE_CONTRAST * edgeContrast) return peak;
-      if (insideLevels[index] < minPaperLevel) return undefined;
+      if (peak || insideLevels[index] < minPaperLevel) return peak;
       return findEdgePeaks(
         detail,
         strip,
         STATIONS[index],
         offsets[index],
         offsets[index] + OUTWARD_REACH,
-      ).find(
-        ({ contrast, isDarkerOutside }) =>
-          isDarkerOutside && contrast >= 2 * MIN_RELATIVE_CONTRAST * edgeContrast,
-      );
+      ).find(({ contrast, isDarkerOutside }) => isDarkerOutside && contrast >= 2 * minContrast);
     })
     .filter((point) => point !== undefined);
   return points.length < STATIONS.length / 2 ? curve : fitRobustCurve(points);

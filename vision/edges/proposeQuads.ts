@@ -20,6 +20,7 @@ export interface QuadProposal {
 
 const MAX_VARIANT_COUNT = 4;
 const SIZE_BIAS = 0.012;
+const SCORE_SAMPLE_COUNT = 400;
 const SHORTLIST_FACTOR = 5;
 
 /**
@@ -28,6 +29,7 @@ const SHORTLIST_FACTOR = 5;
  */
 function selectDistinctCycles(
   cycles: Cycle[],
+  scores: number[],
   candidates: SideCandidate[],
   maxCount: number,
 ): Cycle[] {
@@ -37,16 +39,26 @@ function selectDistinctCycles(
       candidates.findIndex(({ line }) => areAdjacent(line, candidate.line)),
     ]),
   );
-  const minSupport = getQuantile(
-    cycles.map(({ support }) => support),
+  // There can be ten thousand cycles, so a sample of their scores sets the threshold.
+  const sampleCount = Math.min(scores.length, SCORE_SAMPLE_COUNT);
+  const sample = Array.from(
+    { length: sampleCount },
+    (_, index) => scores[Math.floor((index * scores.length) / sampleCount)],
+  );
+  const minScore = getQuantile(
+    sample,
     Math.max(0, 1 - (SHORTLIST_FACTOR * maxCount) / cycles.length),
   );
-  const shortlist = cycles
-    .filter(({ support }) => support >= minSupport)
-    .sort((a, b) => b.support - a.support);
+  const shortlist: number[] = [];
+  for (let index = 0; index < scores.length; index++) {
+    if (scores[index] >= minScore) shortlist.push(index);
+  }
+  shortlist.sort((a, b) => scores[b] - scores[a]);
+
   const variantCounts = new Map<string, number>();
   const selected: Cycle[] = [];
-  for (const cycle of shortlist) {
+  for (const index of shortlist) {
+    const cycle = cycles[index];
     const key = cycle.sides
       .map((side) => groupIndices.get(side))
       .sort()
@@ -94,20 +106,14 @@ export function proposeQuads(
   }
 
   // For the same reason, a share of the proposals is chosen with a bias towards size.
-  const sizeBiasedCycles = cycles.map(({ sides, support }) => ({
-    sides,
-    support:
-      support +
-      SIZE_BIAS *
-        (sides[0].line.distance +
-          sides[1].line.distance +
-          sides[2].line.distance +
-          sides[3].line.distance),
-  }));
+  const scores = cycles.map(({ support }) => support);
+  const sizeBiasedScores = cycles.map(
+    ({ support, totalDistance }) => support + SIZE_BIAS * totalDistance,
+  );
   const selected = new Set(
     [
-      ...selectDistinctCycles(cycles, candidates, Math.round(0.8 * maxCount)),
-      ...selectDistinctCycles(sizeBiasedCycles, candidates, Math.round(0.3 * maxCount)),
+      ...selectDistinctCycles(cycles, scores, candidates, Math.round(0.8 * maxCount)),
+      ...selectDistinctCycles(cycles, sizeBiasedScores, candidates, Math.round(0.3 * maxCount)),
       ...bestByBorders.values(),
     ].map(({ sides }) => sides),
   );

@@ -34,7 +34,6 @@ interface TracePoint extends Point {
 }
 
 const STEP_UNITS = 2.5;
-const STEPS_PER_SCANLINE = 4;
 /** 21 mm on the page, longer than the strokes of handwriting. */
 const MIN_POINT_COUNT = 7;
 const SEED_CONTRAST_FACTOR = 1.5;
@@ -51,17 +50,26 @@ function readChannel({ data, red, green, blue }: Sweep, index: number): number {
   return data[index] * red + data[index + 1] * green + data[index + 2] * blue;
 }
 
-/** The slope of the edge through a pixel, from the Sobel gradient. */
-function estimateSlope(sweep: Sweep, x: number, y: number): number {
-  const { strideX, strideY } = sweep;
-  const index = x * strideX + y * strideY;
-  const getDifference = (offset: number) =>
-    readChannel(sweep, index + offset) - readChannel(sweep, index - offset);
-  const diagonal = getDifference(strideX + strideY);
-  const antidiagonal = getDifference(strideX - strideY);
+/** The channel at `index` + `offset`, minus the channel at `index` - `offset`. */
+function readDifference({ data, red, green, blue }: Sweep, index: number, offset: number): number {
+  const to = index + offset;
+  const from = index - offset;
   return (
-    -(2 * getDifference(strideX) + diagonal + antidiagonal) /
-    (2 * getDifference(strideY) + diagonal - antidiagonal)
+    (data[to] - data[from]) * red +
+    (data[to + 1] - data[from + 1]) * green +
+    (data[to + 2] - data[from + 2]) * blue
+  );
+}
+
+/** The slope of the edge through a seed, from the Sobel gradient. */
+function estimateSlope(sweep: Sweep, { x, y, gradient }: TracePoint): number {
+  const { strideX, strideY } = sweep;
+  const index = x * strideX + ((y + 0.5) | 0) * strideY;
+  const diagonal = readDifference(sweep, index, strideX + strideY);
+  const antidiagonal = readDifference(sweep, index, strideX - strideY);
+  return (
+    -(2 * readDifference(sweep, index, strideX) + diagonal + antidiagonal) /
+    (2 * gradient + diagonal - antidiagonal)
   );
 }
 
@@ -76,17 +84,15 @@ function findPeakNear(
   const row = predictedY | 0;
   if (row < 2 || row > sweep.height - 4) return null;
   const index = x * sweep.strideX + row * strideY;
-  const value = readChannel(sweep, index);
-  const nextValue = readChannel(sweep, index + strideY);
-  const gradient = sign * (nextValue - readChannel(sweep, index - strideY));
-  const nextGradient = sign * (readChannel(sweep, index + 2 * strideY) - value);
+  const gradient = sign * readDifference(sweep, index, strideY);
+  const nextGradient = sign * readDifference(sweep, index + strideY, strideY);
   const isInNextRow = nextGradient > gradient;
   const peak = isInNextRow ? nextGradient : gradient;
   if (peak < sweep.minContrast * (sweep.data[index + 1] + BLACK_OFFSET)) return null;
 
-  const before = isInNextRow ? gradient : sign * (value - readChannel(sweep, index - 2 * strideY));
+  const before = isInNextRow ? gradient : sign * readDifference(sweep, index - strideY, strideY);
   const after = isInNextRow
-    ? sign * (readChannel(sweep, index + 3 * strideY) - nextValue)
+    ? sign * readDifference(sweep, index + 2 * strideY, strideY)
     : nextGradient;
   if (2 * peak <= before + after) return null;
   const y = (isInNextRow ? row + 1 : row) + interpolatePeak(before, peak, after);
@@ -155,17 +161,19 @@ function findSeeds(sweep: Sweep, x: number): TracePoint[] {
   return seeds;
 }
 
-function traceSweep(sweep: Sweep): Point[][] {
+function traceSweep(sweep: Sweep, stepsPerScanline: number): Point[][] {
   const { step } = sweep;
   const traces: Point[][] = [];
-  for (let x = 2 * step; x < sweep.width - 1; x += step * STEPS_PER_SCANLINE) {
+  for (let x = 2 * step; x < sweep.width - 1; x += step * stepsPerScanline) {
     for (const seed of findSeeds(sweep, x)) {
-      const slope = estimateSlope(sweep, x, (seed.y + 0.5) | 0);
+      const slope = estimateSlope(sweep, seed);
       if (!(Math.abs(slope) < MAX_SLOPE)) continue;
       const trace = [seed];
       extendTrace(sweep, trace, step, slope);
+      // Most seeds are noise. An edge that ends here was already seeded on an earlier scanline.
+      if (trace.length === 1) continue;
       const reference = trace[Math.min(trace.length - 1, MIN_POINT_COUNT_BEFORE_GAP)];
-      const measuredSlope = reference === seed ? slope : (reference.y - seed.y) / (reference.x - x);
+      const measuredSlope = (reference.y - seed.y) / (reference.x - x);
       extendTrace(sweep, trace.reverse(), -step, measuredSlope);
       if (trace.length >= MIN_POINT_COUNT) traces.push(trace);
     }
@@ -177,14 +185,27 @@ function traceSweep(sweep: Sweep): Point[][] {
  * Finds smooth edges as chains of points, in units. Traces start on sparse scanlines, so most
  * pixels are never read, and handwriting ends a trace within a few steps.
  */
-export function traceEdges(frame: Raster, channel: Channel): Point[][] {
+export function traceEdges(frame: Raster, channel: Channel, stepsPerScanline: number): Point[][] {
   const { data, pixelsPerUnit } = frame;
   const step = Math.max(1, Math.round(STEP_UNITS * pixelsPerUnit));
   const rowStride = frame.width * 4;
 
   function createSweep(width: number, height: number, strideX: number, strideY: number): Sweep {
     const visitCounts = new Uint8Array(Math.ceil(width / step) * height);
-    return { ...channel, data, width, height, strideX, strideY, step, visitCounts };
+    const { red, green, blue, minContrast } = channel;
+    return {
+      red,
+      green,
+      blue,
+      minContrast,
+      data,
+      width,
+      height,
+      strideX,
+      strideY,
+      step,
+      visitCounts,
+    };
   }
 
   function convertToUnits(column: number, row: number): Point {
@@ -194,8 +215,14 @@ export function traceEdges(frame: Raster, channel: Channel): Point[][] {
     };
   }
 
-  const horizontal = traceSweep(createSweep(frame.width, frame.height, 4, rowStride));
-  const vertical = traceSweep(createSweep(frame.height, frame.width, rowStride, 4));
+  const horizontal = traceSweep(
+    createSweep(frame.width, frame.height, 4, rowStride),
+    stepsPerScanline,
+  );
+  const vertical = traceSweep(
+    createSweep(frame.height, frame.width, rowStride, 4),
+    stepsPerScanline,
+  );
   return [
     ...horizontal.map((trace) => trace.map(({ x, y }) => convertToUnits(x, y))),
     ...vertical.map((trace) => trace.map(({ x, y }) => convertToUnits(y, x))),
