@@ -1,10 +1,5 @@
-import {
-  capturePhoto,
-  getButton,
-  openClass,
-  openStudent,
-  signIn,
-} from "@/dev/harness/teacherActions";
+import type { Phone } from "@/dev/harness/phone";
+import { getButton, openClass, openStudent, signIn } from "@/dev/harness/teacherActions";
 import { toSharp } from "@/dev/scenes/image";
 import { renderSheet } from "@/dev/scenes/sheet";
 import { pressButtons, type Tour } from "@/dev/screenshots/tour";
@@ -19,19 +14,37 @@ function renderFrameFillingPhoto(): Promise<Buffer> {
     .toBuffer();
 }
 
+/** Presses the shutter once the preview shows `photo`. The fake camera can start with black frames. */
+async function captureVisiblePhoto({ page, showPhoto }: Phone, photo: Uint8Array): Promise<void> {
+  await showPhoto(photo);
+  await pressButtons(page, "Capture");
+  await page.waitForFunction(
+    () => {
+      const video = document.querySelector("video");
+      const context = new OffscreenCanvas(1, 1).getContext("2d");
+      if (video === null || context === null) return false;
+      context.drawImage(video, 0, 0, 1, 1);
+      return context.getImageData(0, 0, 1, 1).data[0] > 0;
+    },
+    undefined,
+    { polling: 100 },
+  );
+  await pressButtons(page, "Take photo");
+}
+
 const tourWarnings: Tour = async ({ phone, recordState }) => {
   const { page } = phone;
-  await capturePhoto(phone, await renderSamplePhoto("wrong-paper", 2));
+  await captureVisiblePhoto(phone, await renderSamplePhoto("wrong-paper", 2));
   await recordState("camera-wrong-paper", "This sheet looks like a different exam paper");
   await pressButtons(page, "Back");
   await recordState("student-pending-shot", "1 photo needs an answer");
   await pressButtons(page, /^1 photo needs an answer/, "Retake", "Back");
 
-  await capturePhoto(phone, await renderSamplePhoto("plain", 1));
+  await captureVisiblePhoto(phone, await renderSamplePhoto("plain", 1));
   await recordState("camera-new-booklet", "Page 1 is already captured");
   await pressButtons(page, "Discard new");
 
-  await capturePhoto(phone, await renderSamplePhoto("no-number", 3));
+  await captureVisiblePhoto(phone, await renderSamplePhoto("no-number", 3));
   await recordState("camera-no-number", "Which page is this?");
   await pressButtons(page, "Retake", "Back");
 };
@@ -61,7 +74,7 @@ export const tourCamera: Tour = async (context) => {
 
   await tourWarnings(context);
 
-  await capturePhoto(phone, await renderFrameFillingPhoto());
+  await captureVisiblePhoto(phone, await renderFrameFillingPhoto());
   await recordState("student-edges-not-found", "tap to set the corners");
 
   await page.context().clearPermissions();
