@@ -20,11 +20,14 @@ export function computeNumberConfidence({
   const digits = DIGIT_LABELS.filter((digit) =>
     frames.some((probabilities) => probabilities[digit] > NEGLIGIBLE_PROBABILITY),
   );
-  const seenTexts = new Set([text]);
+  const footer = parseFooter(text);
+  const seenTexts = new Set<string>();
   let totalProbability = textProbability;
   for (const alternative of listDigitEdits(labels, digits)) {
     const alternativeText = spellLabels(alternative);
-    if (seenTexts.has(alternativeText) || !parseFooter(alternativeText)) continue;
+    const rival = parseFooter(alternativeText);
+    if (!rival || seenTexts.has(alternativeText)) continue;
+    if (rival.pageNo === footer?.pageNo && rival.pageCount === footer.pageCount) continue;
     seenTexts.add(alternativeText);
     totalProbability += computeLabelProbability(frames, alternative);
   }

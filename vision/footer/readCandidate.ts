@@ -82,7 +82,7 @@ export function readCandidate(view: PageView, layout: RegionLayout, line: Box): 
       !touchesGraphic &&
       !hasCoveredEnd(view, line) &&
       isReadingCertain(reading, parsed) &&
-      areFivesConfirmed(view, tail, reading.text),
+      areDigitsConfirmed(view, tail, reading.text),
     uprightEvidence: isReversible ? "weak" : irreversibleEvidence,
   };
 }
@@ -97,11 +97,11 @@ function isReadingCertain(reading: LineReading, { form, pageCount }: ParsedFoote
 }
 
 /**
- * The descender in "Page" shrinks the digits until a flat-topped 3 can pass for a 5. So the digits
+ * The descender in "Page" shrinks the digits until a 3 can pass for a 5 or an 8. So the digits
  * are read again without the label, at full height.
  */
-function areFivesConfirmed(view: PageView, line: Box, text: string): boolean {
-  const numberText = /^page(.*5.*)$/.exec(text)?.[1];
+function areDigitsConfirmed(view: PageView, line: Box, text: string): boolean {
+  const numberText = /^page(.*[58].*)$/.exec(text)?.[1];
   if (!numberText) return true;
   const spaceWidths = numberText.includes("of") ? 1.1 : 0.5;
   const labelFraction =
