@@ -17,13 +17,17 @@ interface InnerEdge {
 
 const STATIONS = spreadStations(32);
 /** Nothing but a thumb hides the top sheet's edge, while lower sheets hide each other's. */
-const MIN_COVERAGE = 0.72;
+const MIN_COVERAGE = 0.65;
+/** The same, over the stretch where the edge is apart from the outline of the pile. */
+const MIN_APART_COVERAGE = 0.72;
 const MAX_PEAKS_PER_STATION = 8;
 /** The contact shadow of one sheet on another measures 0.03 to 0.11. */
 const MIN_CONTRAST = 0.012;
 const MAX_CONTRAST = 0.25;
 /** Two curves that are closer than this, in units, follow the same edge. */
 const MIN_GAP = 0.8;
+/** Closer than this, the blur of a strong edge can hide a faint one. */
+const MIN_RESOLVABLE_GAP = 1.3;
 
 // Fractions of the page's width.
 /** 19 mm on A4. A notebook's margin line lies deeper. */
@@ -83,11 +87,11 @@ function findInnerEdges(detail: Raster, sides: CurvedSide[], sideIndex: number):
   }
 
   function isFaintSeparateEdge({ curve, peaks }: StraightEdge): boolean {
-    const isApart = (x: number) =>
-      evaluatePolynomial(outerCurve, x) - evaluatePolynomial(curve, x) > MIN_GAP;
-    const contrasts = peaks.filter(({ x }) => isApart(x)).map(({ contrast }) => contrast);
+    const getGap = (x: number) => evaluatePolynomial(outerCurve, x) - evaluatePolynomial(curve, x);
+    const contrasts = peaks.filter(({ x }) => getGap(x) > MIN_GAP).map(({ contrast }) => contrast);
+    const resolvableCount = STATIONS.filter((x) => getGap(x) > MIN_RESOLVABLE_GAP).length;
     return (
-      contrasts.length >= Math.max(3, 0.6 * STATIONS.filter(isApart).length) &&
+      contrasts.length >= Math.max(3, MIN_APART_COVERAGE * resolvableCount) &&
       getMedian(contrasts) < MAX_CONTRAST
     );
   }

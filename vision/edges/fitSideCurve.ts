@@ -90,7 +90,11 @@ export function snapCurveToEdge(detail: Raster, strip: SideStrip, curve: Polynom
   const minPaperLevel = MIN_RELATIVE_PAPER_LEVEL * getMedian(insideLevels);
 
   const minContrast = MIN_RELATIVE_CONTRAST * edgeContrast;
-  const edgePeaks = peaks.map((peak) => (peak && peak.contrast >= minContrast ? peak : undefined));
+  const edgePeaks = peaks.map((peak, index) => {
+    // Dark inside and bright outside is the edge of another object.
+    const isPaperEdge = peak && (peak.isDarkerOutside || insideLevels[index] >= minPaperLevel);
+    return isPaperEdge && peak.contrast >= minContrast ? peak : undefined;
+  });
   followEdge(detail, strip, edgePeaks, 2 * minContrast, 1);
   followEdge(detail, strip, edgePeaks, 2 * minContrast, -1);
 
