@@ -7,7 +7,7 @@ import { getQuantile } from "./statistics";
 const CELL_SIZE = 10;
 const MAX_NEIGHBOR_DIFFERENCE = 0.12;
 const MAX_DARKENING = 0.4;
-/** A page smaller than this, 5% of the frame, has too few pixels to be read. */
+/** 4% of the frame. */
 const MIN_CELL_COUNT = 20;
 
 /** The centre of the largest bright, evenly coloured region, or null if there is none. */
@@ -52,17 +52,18 @@ export function findBrightRegion(frame: Raster): Point | null {
     return region;
   }
 
+  // A small white page outweighs a large, barely bright part of the desk.
   let bestRegion: number[] = [];
-  let maxLight = 0;
+  let maxScore = 0;
   for (let cell = 0; cell < centers.length; cell++) {
     if (!unvisited[cell]) continue;
     const region = floodRegion(cell);
-    const light = region.reduce(
+    const score = region.reduce(
       (sum, member) => sum + (brightnesses[member] - minBrightness) ** 2,
       0,
     );
-    if (region.length >= MIN_CELL_COUNT && light > maxLight)
-      [bestRegion, maxLight] = [region, light];
+    if (region.length >= MIN_CELL_COUNT && score > maxScore)
+      [bestRegion, maxScore] = [region, score];
   }
   if (bestRegion.length === 0) return null;
   return {

@@ -71,6 +71,22 @@ function selectDistinctCycles(
   return selected;
 }
 
+/** The best cycle for each combination of the frame's borders. */
+function selectCutCycles(cycles: Cycle[], borders: SideCandidate[]): Cycle[] {
+  const bestByBorders = new Map<number, Cycle>();
+  for (const cycle of cycles) {
+    // Borders are the first candidates, so a cycle that has one starts with one.
+    if (!cycle.sides[0].isFrameBorder) continue;
+    let borderMask = 0;
+    for (let index = 0; index < 4; index++) {
+      if (cycle.sides[index].isFrameBorder) borderMask |= 1 << borders.indexOf(cycle.sides[index]);
+    }
+    if (cycle.support > (bestByBorders.get(borderMask)?.support ?? 0))
+      bestByBorders.set(borderMask, cycle);
+  }
+  return [...bestByBorders.values()];
+}
+
 /** Within 1.4 degrees and 3.5 mm of each other. */
 function areAdjacent(first: Line, second: Line): boolean {
   return (
@@ -91,21 +107,8 @@ export function proposeQuads(
   const borders = candidates.filter((candidate) => candidate.isFrameBorder);
   const cycles = enumerateCycles(frame, candidates);
 
-  // The cells of a printed table outnumber and outscore the outline of a page that the frame
-  // cuts, so the best cycle for each combination of borders is kept whatever its rank.
-  const bestByBorders = new Map<number, Cycle>();
-  for (const cycle of cycles) {
-    // Borders are the first candidates, so a cycle that has one starts with one.
-    if (!cycle.sides[0].isFrameBorder) continue;
-    let borderMask = 0;
-    for (let index = 0; index < 4; index++) {
-      if (cycle.sides[index].isFrameBorder) borderMask |= 1 << borders.indexOf(cycle.sides[index]);
-    }
-    if (cycle.support > (bestByBorders.get(borderMask)?.support ?? 0))
-      bestByBorders.set(borderMask, cycle);
-  }
-
-  // For the same reason, a share of the proposals is chosen with a bias towards size.
+  // The cells of a printed table outnumber and outscore a faint or cut outline around them, so some
+  // proposals are chosen with a bias towards size, and some for their borders.
   const scores = cycles.map(({ support }) => support);
   const sizeBiasedScores = cycles.map(
     ({ support, totalDistance }) => support + SIZE_BIAS * totalDistance,
@@ -114,7 +117,7 @@ export function proposeQuads(
     [
       ...selectDistinctCycles(cycles, scores, candidates, Math.round(0.8 * maxCount)),
       ...selectDistinctCycles(cycles, sizeBiasedScores, candidates, Math.round(0.3 * maxCount)),
-      ...bestByBorders.values(),
+      ...selectCutCycles(cycles, borders),
     ].map(({ sides }) => sides),
   );
   const crops = [...selected].filter((sides) => sides.some((side) => !side.isFrameBorder));

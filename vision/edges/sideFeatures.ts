@@ -1,11 +1,9 @@
-import { clamp } from "@/vision/math";
 import type { Point } from "@/vision/types";
 
-import { getPoint, type Line, normalize } from "./geometry";
-import { getPaperLikeness } from "./paperColor";
-import { type Color, getChromaDistance, getPixelIndex, LOG_LEVELS, type Raster } from "./raster";
+import { describeEdge, EDGE_FEATURE_COUNT } from "./edgeFeatures";
+import { getPoint, type Line } from "./geometry";
+import type { Color, Raster } from "./raster";
 import {
-  type EdgeSample,
   CORNER_STATION_COUNT,
   getMeanSupport,
   getSupportAfter,
@@ -22,84 +20,11 @@ export interface PhotoEvidence {
   surfaces: SurfaceMap;
 }
 
-const EDGE_FEATURE_COUNT = 22;
 const SURROUNDING_FEATURE_COUNT = 9;
 const STATION_FEATURE_COUNT = EDGE_FEATURE_COUNT + SURROUNDING_FEATURE_COUNT;
 const NO_EDGE_FEATURES = new Array<number>(EDGE_FEATURE_COUNT).fill(0);
 /** Adjacent stations say nearly the same, so features are measured once for each group. */
 const STATIONS_PER_GROUP = 3;
-
-/** The range of brightness along a short run beside the edge. Writing crosses a crease, but no gutter. */
-function measureTexture(
-  detail: Raster,
-  { normalX, normalY }: Line,
-  point: Point,
-  offset: number,
-): number {
-  const x = point.x + normalX * offset;
-  const y = point.y + normalY * offset;
-  let minLevel = 255;
-  let maxLevel = 0;
-  for (let position = -3; position <= 3; position++) {
-    const level =
-      detail.data[getPixelIndex(detail, x - normalY * position, y + normalX * position) + 1];
-    if (level < minLevel) minLevel = level;
-    if (level > maxLevel) maxLevel = level;
-  }
-  return LOG_LEVELS[maxLevel] - LOG_LEVELS[minLevel];
-}
-
-/** What the edge looks like in cross-section: a step, a change of hue, a thin line or a soft shadow. */
-function describeEdge(
-  { detail, paper }: PhotoEvidence,
-  line: Line,
-  { point, crossSection }: EdgeSample,
-): number[] {
-  const { normalX, normalY } = line;
-  const { inside, outside, insideLikeness } = crossSection;
-  const readLevel = (offset: number) =>
-    LOG_LEVELS[
-      detail.data[getPixelIndex(detail, point.x + normalX * offset, point.y + normalY * offset) + 1]
-    ];
-  const farInside = readLevel(-6);
-  const midInside = readLevel(-1.75);
-  const nearInside = readLevel(-0.5);
-  const nearOutside = readLevel(0.5);
-  const midOutside = readLevel(1.75);
-  const farOutside = readLevel(6);
-  const valleyDepth =
-    Math.min(midInside, midOutside) -
-    Math.min(readLevel(-0.8), nearInside, nearOutside, readLevel(0.8));
-  const insideTexture = measureTexture(detail, line, point, -1.5);
-  const outsideTexture = measureTexture(detail, line, point, 2);
-  const step = inside.brightness - outside.brightness;
-  const chromaDistance = getChromaDistance(inside, outside);
-  return [
-    1,
-    normalize(step, 0.005, 0.06),
-    normalize(step, 0.06, 0.6),
-    normalize(step, -0.005, -0.06),
-    normalize(step, -0.06, -0.4),
-    normalize(chromaDistance, 0.008, 0.05),
-    normalize(chromaDistance, 0.05, 0.3),
-    normalize(valleyDepth, 0.015, 0.1),
-    normalize(valleyDepth, 0.1, 0.6),
-    clamp((nearInside - nearOutside) / (Math.abs(midInside - midOutside) + 0.03), -1, 1),
-    clamp((farInside - midInside) * 10, -1, 1),
-    clamp((farOutside - midOutside) * 10, -1, 1),
-    normalize(Math.abs(farOutside - midOutside), 0, 0.1) -
-      normalize(Math.abs(farInside - midInside), 0, 0.1),
-    normalize(Math.min(farInside - midInside, farOutside - midOutside), 0.005, 0.05),
-    normalize(insideTexture, 0.08, 0.3),
-    normalize(outsideTexture, 0.08, 0.3),
-    normalize(Math.min(insideTexture, outsideTexture), 0.08, 0.3),
-    (outsideTexture - insideTexture) / (outsideTexture + insideTexture + 0.02),
-    normalize(farInside - midInside, 0.1, 0.5),
-    normalize(paper.brightness - inside.brightness, 0, 0.6),
-    insideLikeness,
-    getPaperLikeness(outside, paper),
-  ];
-}
 
 /** Paper and ink on both sides of a point. A page has a blank margin inside, and no ink outside. */
 function describeSurroundings(
@@ -116,6 +41,7 @@ function describeSurroundings(
   const nearPaper = near < 0 ? 0 : paper[near];
   const middlePaper = middle < 0 ? 0 : Math.min(nearPaper, paper[middle]);
   return [
+    // Whether anything outside is in view.
     near < 0 ? 0 : 1,
     margin < 0 ? 0 : 1 - paper[margin],
     body < 0 ? 0 : 1 - paper[body],
@@ -136,7 +62,9 @@ function describeGroup(
   const station = group * STATIONS_PER_GROUP + 1;
   const sample = samples[station];
   const point = sample?.point ?? getPoint(line, getStationPosition(station), 0);
-  const edgeFeatures = sample ? describeEdge(evidence, line, sample) : NO_EDGE_FEATURES;
+  const edgeFeatures = sample
+    ? describeEdge(evidence.detail, evidence.paper, line, sample)
+    : NO_EDGE_FEATURES;
   return edgeFeatures.concat(describeSurroundings(evidence.surfaces, line, point));
 }
 
