@@ -17,7 +17,7 @@ const FOOTER_PATTERNS: [RegExp, FooterForm][] = [
   [/page(\d+)(?:of|\/)(\d+)(?:$|[-|]\D)/, "labelled"],
   [/(?:^|[-|])page\|?(\d+)$/, "labelled"],
   [/^(\d+)\|page$/, "labelled"],
-  [/^(\d+)of(\d+)$/, "labelled"],
+  [/^p?(\d+)of(\d+)$/, "labelled"],
   [/^(\d+)\/(\d+)$/, "punctuated"],
   [/^-(\d+)(?:\/(\d+))?-$/, "punctuated"],
   [/^(\d+)$/, "bare"],

@@ -30,6 +30,7 @@ const SCREENING_ASPECT = 1;
 const LABEL_WIDTH_IN_DIGITS = 3.7;
 
 const MIN_NUMBER_CONFIDENCE = 0.98;
+const MIN_CONFIRMABLE_CONFIDENCE = 0.9;
 /** Nothing else resembles "Page 4 of 12", but "Page 4" could be "Paper 4" and "58" could be "5B". */
 const MIN_TEXT_PROBABILITY = {
   labelledWithCount: 0.25,
@@ -38,7 +39,7 @@ const MIN_TEXT_PROBABILITY = {
   bare: 0.9,
 };
 /** Per digit and for the label, in line heights. A narrower "p. 4" is a code such as "P4". */
-const MIN_LABELLED_ASPECT = { label: 1.1, digit: 0.5 };
+const MIN_LABELLED_ASPECT = { label: 0.9, digit: 0.5 };
 
 const MIN_CANDIDATE_TEXT_PROBABILITY = 0.15;
 const MIN_CANDIDATE_PRINT_PROBABILITY = 0.3;
@@ -81,28 +82,31 @@ export function readCandidate(view: PageView, layout: RegionLayout, line: Box): 
       isPrinted &&
       !touchesGraphic &&
       !hasCoveredEnd(view, line) &&
-      isReadingCertain(reading, parsed) &&
-      areDigitsConfirmed(view, tail, reading.text),
+      isReadingCertain(view, tail, reading, parsed),
     uprightEvidence: isReversible ? "weak" : irreversibleEvidence,
   };
 }
 
-function isReadingCertain(reading: LineReading, { form, pageCount }: ParsedFooter): boolean {
+function isReadingCertain(
+  view: PageView,
+  line: Box,
+  reading: LineReading,
+  { form, pageCount }: ParsedFooter,
+): boolean {
   const minTextProbability =
     MIN_TEXT_PROBABILITY[form === "labelled" && pageCount !== null ? "labelledWithCount" : form];
-  return (
-    reading.textProbability >= minTextProbability &&
-    computeNumberConfidence(reading) >= MIN_NUMBER_CONFIDENCE
-  );
+  if (reading.textProbability < minTextProbability) return false;
+
+  const confidence = computeNumberConfidence(reading);
+  const numberText = /^page(\|?\d.*)$/.exec(reading.text)?.[1];
+  if (!numberText) return confidence >= MIN_NUMBER_CONFIDENCE;
+  // The descender in "Page" shrinks the digits until a 3 can pass for a 5 or an 8.
+  if (confidence >= MIN_NUMBER_CONFIDENCE && !/[58]/.test(numberText)) return true;
+  return confidence >= MIN_CONFIRMABLE_CONFIDENCE && areDigitsConfirmed(view, line, numberText);
 }
 
-/**
- * The descender in "Page" shrinks the digits until a 3 can pass for a 5 or an 8. So the digits
- * are read again without the label, at full height.
- */
-function areDigitsConfirmed(view: PageView, line: Box, text: string): boolean {
-  const numberText = /^page(.*[58].*)$/.exec(text)?.[1];
-  if (!numberText) return true;
+/** Reads the line again without its label, which shows the digits at full height. */
+function areDigitsConfirmed(view: PageView, line: Box, numberText: string): boolean {
   const spaceWidths = numberText.includes("of") ? 1.1 : 0.5;
   const labelFraction =
     LABEL_WIDTH_IN_DIGITS / (LABEL_WIDTH_IN_DIGITS + spaceWidths + numberText.length);
