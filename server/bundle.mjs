@@ -1,5 +1,5 @@
 // `npm run build:server`: bundles the server and its commands into server/dist/.
-import { readFileSync } from "node:fs";
+import { copyFileSync, readFileSync } from "node:fs";
 
 import { build } from "esbuild";
 
@@ -22,3 +22,5 @@ await build({
   external: Object.keys(dependencies).filter((name) => !TREE_SHAKEN_PACKAGES.includes(name)),
   logLevel: "info",
 });
+
+copyFileSync("server/print/pdfRenderWorker.mjs", "server/dist/pdfRenderWorker.mjs");

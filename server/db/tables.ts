@@ -76,6 +76,8 @@ export interface Tables {
     schoolId: string;
     sessionId: string;
     studentId: string;
+    /** The roster number on the latest print. The student's number may have changed since. */
+    printedRosterNo: number | null;
     createdAt: Generated<Date>;
   };
   /** Insert-only: ETags rely on the row count. Several rows may share a `storageKey`. */

@@ -93,6 +93,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       school_id uuid not null,
       session_id uuid not null,
       student_id uuid not null,
+      printed_roster_no integer,
       created_at timestamptz not null default now(),
       primary key (session_id, student_id),
       unique (school_id, id),
