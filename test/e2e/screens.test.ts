@@ -151,6 +151,7 @@ describe("Uploads", () => {
     await openTab(page, "Uploads");
     await expect.poll(() => wakeLocks.jsonValue()).toEqual({ count: 1 });
 
+    await expect.poll(() => heldRoutes.length).toBe(1);
     await heldRoutes[0].continue();
     await expect.poll(() => wakeLocks.jsonValue()).toEqual({ count: 0 });
   });
