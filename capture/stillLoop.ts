@@ -2,7 +2,7 @@ import { createStore } from "zustand/vanilla";
 
 import type { CaptureClock, LiveCode, StillSource } from "./cameraTypes";
 import type { ReadShot, ShotContext, ShotSink } from "./shotTypes";
-import { CameraError, sleep, type Still, takeStill } from "./stills";
+import { CameraError, isBlackFrame, sleep, type Still, takeStill } from "./stills";
 import type { Viewfinder } from "./viewfinder";
 
 /** Pauses between silent stills. They leave the JavaScript thread free for touches and saves. */
@@ -18,6 +18,7 @@ export const IDLE_TIMEOUT_MS = 45_000;
 const SHUTTER_TIMEOUT_MS = 8000;
 /** Silent stills that fail for this long are reported, because hands-free has then stopped. */
 const FAILURE_TIMEOUT_MS = 10_000;
+const MAX_BLACK_FRAME_RETRY_COUNT = 3;
 /** Each unsaved shot holds a decoded photo. */
 const MAX_UNSAVED_SHOT_COUNT = 2;
 
@@ -112,16 +113,27 @@ export class StillLoop {
     this.viewfinder.reset(this.isIdle() ? { kind: "idle" } : null);
   }
 
-  private async takeShutterShot({ context, closeCount }: ShutterPress): Promise<void> {
+  private async takeShutterShot(press: ShutterPress): Promise<void> {
     try {
-      const still = await this.takeStillWhenReady(closeCount);
-      await this.sink.submitShot(await this.viewfinder.readShutterStill(still, context));
+      await this.sink.submitShot(await this.readShutterShot(press));
     } catch (error) {
       this.sink.reportFailure(error);
     }
     this.store.setState(({ pressCount }) => ({ pressCount: pressCount - 1 }));
     // The screen draws the banner or leaves before another still occupies the thread.
     await this.waitUnlessPressed(ONE_SHOT_INTERVAL_MS);
+  }
+
+  private async readShutterShot({ context, closeCount }: ShutterPress): Promise<ReadShot> {
+    for (let retryCount = 0; ; retryCount++) {
+      const still = await this.takeStillWhenReady(closeCount);
+      const shot = await this.viewfinder.readShutterStill(still, context);
+      const canRetry = retryCount < MAX_BLACK_FRAME_RETRY_COUNT;
+      if (!canRetry || !(await isBlackFrame(shot.photo, shot.reading))) return shot;
+
+      shot.photo.dispose();
+      await sleep(this.clock, RETRY_INTERVAL_MS);
+    }
   }
 
   private async takeStillWhenReady(closeCount: number): Promise<Still> {

@@ -7,6 +7,7 @@ import { toOutline } from "./outline";
 /** Android never settles a still that is requested while its camera is being bound. */
 export const STILL_TIMEOUT_MS = 6000;
 const LIVE_READ_POLL_MS = 50;
+const MAX_BLACK_BRIGHTNESS = 0.02;
 
 export interface Still extends StillInterval {
   jpeg: Uint8Array;
@@ -39,6 +40,12 @@ export function takeStill(
       .catch((cause: unknown) => reject(new CameraError("takeStill failed", { cause })))
       .finally(cancelTimeout);
   });
+}
+
+/** A camera that has only just opened can return a frame with no picture in it. */
+export async function isBlackFrame(photo: Photo, reading: PageReading): Promise<boolean> {
+  if (reading.corners || reading.marker) return false;
+  return (await photo.readPreview()).brightness <= MAX_BLACK_BRIGHTNESS;
 }
 
 /** Reads `photo`. The live scanner supplies the marker only if the still itself shows none. */

@@ -54,7 +54,11 @@ export function Banner({
       className="absolute inset-x-0 max-h-[86%] bg-flagged"
       style={{ bottom: -insets.bottom, paddingBottom: insets.bottom }}
     >
-      <ScrollView contentContainerClassName="gap-2.5 p-5" alwaysBounceVertical={false}>
+      <ScrollView
+        className="grow-0"
+        contentContainerClassName="gap-2.5 p-5"
+        alwaysBounceVertical={false}
+      >
         <View className="mb-1.5 flex-row gap-3">
           <Icon name={icon} size={32} color="on-fill" />
           <View className="flex-1 gap-1">

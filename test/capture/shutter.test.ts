@@ -48,6 +48,16 @@ describe.each(PLATFORMS)("on %s", (platform) => {
   });
 });
 
+test("a black first frame is taken again", async () => {
+  const initialView = createView(null, { hasEdges: false, brightness: 0 });
+  const rig = await startCaptureRig({ isHandsFree: false, initialView });
+  rig.loop.pressShutter();
+  await rig.advanceTime(500);
+  await rig.showView(createView(PAGE_4));
+
+  expect(rig.listSlots()).toEqual(["ann 4"]);
+});
+
 describe("a live marker is not used", () => {
   test("if the still shows another", async () => {
     const rig = await startCaptureRig({ isHandsFree: false });
