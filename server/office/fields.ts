@@ -27,10 +27,12 @@ export function createTextSchema(missingMessage: string) {
     .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`);
 }
 
-export const personNameSchema = createTextSchema("The name is missing.").regex(
-  /\p{L}/u,
-  "A name needs at least one letter.",
-);
+export const personNameSchema = createTextSchema("The name is missing.")
+  .regex(/\p{L}/u, "A name needs at least one letter.")
+  .refine(
+    (name) => !/^\d+[.)]? /.test(name),
+    "A name cannot start with a number. Keep the roster number separate.",
+  );
 
 export const staffEmailSchema = z
   .string("The e-mail address is missing.")

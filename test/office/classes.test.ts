@@ -39,9 +39,27 @@ test.for([
   );
 });
 
-test("a student without pages is renamed at once", async ({ school }) => {
+test("a student whose class has no session is renamed at once", async ({ server, school }) => {
+  await server.db.deleteFrom("sessions").where("id", "=", school.session.id).execute();
   await school.postForm(school.getStudentPath(1), { displayName: "Aarav Shah", rosterNo: 1 });
-  expect((await school.teacher.getStudent()).displayName).toBe("Aarav Shah");
+  expect((await school.getPage(school.classPath)).getText()).toContain("01 Aarav Shah");
+});
+
+test("a reused student ID asks first while pages may be waiting on a phone", async ({ school }) => {
+  await school.importList(school.classPath, "ID,Name\n3,Chloe Nguyen");
+  const response = await school.importList(school.classPath, "ID,Name\n3,Dan Kovač");
+
+  expect(response.getText()).toContain("Tick the box to confirm the new names");
+  expect((await school.getRemoteSession()).students[2].displayName).toBe("Chloe Nguyen");
+});
+
+test("renumbering a student who has a booklet says to print it again", async ({ school }) => {
+  await school.postForm(`${school.sessionPath}/print`, { bookletKind: "numbered" });
+  const { headers } = await school.postForm(school.getStudentPath(1), {
+    displayName: "Aarav Mehta",
+    rosterNo: 9,
+  });
+  expect(decodeURIComponent(headers.get("set-cookie")!)).toContain("print it again");
 });
 
 test("renaming a student who has pages asks first", async ({ school }) => {
@@ -49,7 +67,7 @@ test("renaming a student who has pages asks first", async ({ school }) => {
   const fields = { displayName: "Aarav Shah", rosterNo: 1 };
 
   expect((await school.postForm(school.getStudentPath(1), fields)).getText()).toContain(
-    "Aarav Mehta already has pages",
+    "Aarav Mehta may already have pages",
   );
   expect((await school.teacher.getStudent()).displayName).toBe("Aarav Mehta");
 

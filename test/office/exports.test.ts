@@ -61,6 +61,20 @@ describe("a student's PDF", () => {
     ]);
   });
 
+  test("gives the current roster number if the booklet was printed with another", async ({
+    school,
+  }) => {
+    await school.postForm(`${school.sessionPath}/print`, { bookletKind: "numbered" });
+    for (const pageNo of [1, 2, 3]) await school.uploadPage(1, pageNo);
+    await school.importList(school.classPath, "No,Name\n1,Aaliyah Bello\n2,Aarav Mehta");
+
+    expect(await listPageTexts(await downloadScript(school))).toEqual([
+      "This student is now No. 2 · The booklet was printed as No. 1",
+      "",
+      "",
+    ]);
+  });
+
   test("says so in place of an image that storage has lost", async ({ server, school }) => {
     const { id } = await school.uploadPage(1, 1);
     const { storageKey } = await server.db
@@ -114,6 +128,7 @@ describe("the class ZIP", () => {
   function createScripts(studentCount: number) {
     return Array.from({ length: studentCount }, (_, index) => ({
       student: { rosterNo: index + 1 },
+      staleRosterNo: null,
       pages: [{ pageNo: 1, flags: [], storageKey: String(index) }],
       progress: { status: "complete", missingPageNos: [] },
     }));

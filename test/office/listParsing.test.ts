@@ -69,6 +69,12 @@ describe("a roster reads the same as the clean file", () => {
         .replace("0041", '="0041"'),
       "with a repeated header": CLEAN.replace("2,王", "Roll No,Name,Student ID\n2,王"),
       "with a total row": `${CLEAN},Total,3\n`,
+      "with a footer": `${CLEAN},Class teacher: Mrs Smith\n,Printed on 08/01/2027\n3 students\nPage 1 of 1`,
+      "with boys and girls listed apart": CLEAN.replace("1,D", ",BOYS,\n1,D").replace(
+        "3,م",
+        "Girls\n3,م",
+      ),
+      "with its title repeated on a second page": `Class 7B\n${CLEAN.replace("2,王", "Class 7B\n2,王")}`,
       "with numbered blank lines": `${CLEAN}4,,\n5,,\n`,
       "without headings": CLEAN.replace(/^.*\n/, "").replaceAll(",", "\t"),
     }),
@@ -97,6 +103,9 @@ describe("names", () => {
     ["Name,Surname\nAarav,Mehta", "Aarav Mehta"],
     ["Name,Surname\nAli,Ali", "Ali Ali"],
     ["Name,Surname\nAarav Mehta,Mehta", "Aarav Mehta"],
+    ["Surname,Other Names\nOkafor,Bella Ada", "Bella Ada Okafor"],
+    ["Student Names\nAnn Ray", "Ann Ray"],
+    ["Name\nSam Ali 2", "Sam Ali 2"],
     ["Name;Vorname\nMüller;Chloé", "Chloé Müller"],
     ["姓,名\n王,小明", "王小明"],
     ["Name\nMehta, Aarav", "Mehta, Aarav"],
@@ -113,6 +122,26 @@ test("Roll No is preferred to a serial number", async () => {
 
 test("only this class's rows are taken from a list of the whole school", async () => {
   expect(await parseRows("Class,Name\n7A,Ann Ray\n7b,Tom Lee")).toEqual([[null, "Tom Lee", null]]);
+});
+
+test("a class and a section column together select this class's rows", async () => {
+  expect(await parseRows("Class,Section,Name\n7,A,Ann Ray\n7,B,Tom Lee")).toEqual([
+    [null, "Tom Lee", null],
+  ]);
+});
+
+test("sections within this class are all taken", async () => {
+  expect(await parseRows("Class,Section,Name\n7B,1,Ann Ray\n7B,2,Tom Lee")).toHaveLength(2);
+});
+
+test("a header of two rows with merged cells is read as one", async () => {
+  expect(await parseRows("Student ID,Roll No,Name,\n,,First,Last\n41,1,Ann,Ray")).toEqual([
+    [1, "Ann Ray", "41"],
+  ]);
+});
+
+test("an occasional remark beside a name needs no heading", async () => {
+  expect(await parseRows("No,Name,\n1,Ann Ray,new\n2,Tom Lee,")).toHaveLength(2);
 });
 
 test("the notes say what was read and what was left out", async () => {
@@ -164,6 +193,26 @@ describe("a roster is refused with its row and the cause", () => {
     ["an unquoted comma", "No,Name\n1,Ray, Ann", /Row 2: There are more cells than headings/],
     ["a repeated heading", "Name,Name\nAnn,Ray", /Row 1: Two columns are headed “Name”/],
     ["two text columns without headings", "1\tAnn\tRay", /Row 1: Sheaf cannot tell which column/],
+    [
+      "one heading over two name columns",
+      "No,Name,\n1,Ann,Ray\n2,Tom,Lee",
+      /Row 1: The column after “Name” has no heading/,
+    ],
+    [
+      "only part of each name",
+      "Surname,Known as\nRay,Ann",
+      /Row 1: “Surname” is only part of a name/,
+    ],
+    [
+      "a second class below the first",
+      "Class 7A\nName\nAnn Ray\nClass: 7B\nName\nTom Lee",
+      /Row 4: “Class: 7B” seems to start another class/,
+    ],
+    [
+      "numbers inside the names",
+      "Name\n1. Ann Ray",
+      /Row 2: “1. Ann Ray”. A name cannot start with a number/,
+    ],
     ["no rows", "\n\n", /The list is empty/],
     ["only headings", "No,Name", /nobody in it/],
     [

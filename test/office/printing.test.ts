@@ -130,6 +130,17 @@ describe("named booklets", () => {
     ).toEqual([1, 5, 9]);
   });
 
+  test("are listed as out of date from a renumbering until their reprint", async ({ school }) => {
+    const getPrintPageText = async () =>
+      (await school.getPage(`${school.sessionPath}/print`)).getText();
+    await printBooklets(school, "numbered");
+    await school.postForm(school.getStudentPath(1), { displayName: "Aarav Mehta", rosterNo: 9 });
+    expect(await getPrintPageText()).toContain("Aarav Mehta was No. 1 and is now No. 9");
+
+    await printBooklets(school, "numbered");
+    expect(await getPrintPageText()).not.toContain("is now No.");
+  });
+
   test("warn beforehand of a name that cannot be printed", async ({ server }) => {
     const school = await createOfficeSchool(server, { studentNames: ["Ann \u{13000}"] });
     expect((await school.getPage(`${school.sessionPath}/print`)).getText()).toContain(

@@ -16,7 +16,8 @@ function createStudent(
     displayName,
     externalId: null,
     archivedAt: null,
-    hasScripts: true,
+    mayHavePages: true,
+    hasBooklet: false,
     ...fields,
   };
 }

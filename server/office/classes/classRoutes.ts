@@ -39,6 +39,8 @@ import {
 
 const CLASS_ROUTE = getClassPath(":classId");
 const STUDENT_ROUTE = getStudentPath(":studentId");
+const STALE_BOOKLET_ADVICE =
+  "Their booklet shows the old number. If it has not been handed out, print it again.";
 
 function loadClass(office: Office, request: FastifyRequest) {
   return getClass(office, readIdParam(request, "classId"));
@@ -68,12 +70,13 @@ function registerStudentRoutes(app: FastifyInstance): void {
     },
     render: renderStudentForm,
     async submit(office, { student }, values) {
-      const { summary } = await updateStudent(
+      const { summary, hasStaleBooklet } = await updateStudent(
         office,
         student.id,
         parseForm(studentEditSchema, values),
       );
-      return { url: getClassPath(student.classId), notice: summary };
+      const notice = hasStaleBooklet ? `${summary} ${STALE_BOOKLET_ADVICE}` : summary;
+      return { url: getClassPath(student.classId), notice };
     },
   });
 

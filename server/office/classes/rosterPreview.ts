@@ -44,7 +44,8 @@ function renderRenameConfirmation(renames: readonly RosterEntry[], form: FormSta
     renderCallout(
       "flagged",
       html`<p>
-          These students already have pages or a named booklet, which would go under the new name:
+          These students may already have pages, here or on a teacher’s phone, which would go under
+          the new name:
         </p>
         <ul>
           ${items}
@@ -53,6 +54,7 @@ function renderRenameConfirmation(renames: readonly RosterEntry[], form: FormSta
     renderCheckbox(form, {
       name: "isRenameConfirmed",
       label: "Yes, each is the same student with a new name",
+      hint: "If one is a different child, cancel and add them to the class by hand first, with their own student ID.",
     }),
   ];
 }
@@ -62,7 +64,7 @@ export function renderRosterPlan({ entries, unlisted }: RosterPlan, form: FormSt
   const updateCount = entries.filter(isUpdate).length;
   const renames = entries.filter(needsRenameConfirmation);
   const isRenumbering = [...entries, ...unlisted].some(
-    ({ existing, rosterNo }) => existing?.hasScripts && existing.rosterNo !== rosterNo,
+    ({ existing, rosterNo }) => existing?.hasBooklet && existing.rosterNo !== rosterNo,
   );
   return {
     statistics: [

@@ -33,22 +33,23 @@ function selectStudents({ db, schoolId }: Office) {
       "displayName",
       "students.archivedAt",
       eb
-        .or([
-          eb.exists(
-            eb
-              .selectFrom("captures")
-              .select("captures.id")
-              .whereRef("captures.studentId", "=", "students.id"),
-          ),
-          eb.exists(
-            eb
-              .selectFrom("booklets")
-              .select("booklets.id")
-              .whereRef("booklets.studentId", "=", "students.id"),
-          ),
-        ])
+        .exists(
+          eb
+            .selectFrom("sessions")
+            .select("sessions.id")
+            .whereRef("sessions.classId", "=", "students.classId"),
+        )
         .$castTo<boolean>()
-        .as("hasScripts"),
+        .as("mayHavePages"),
+      eb
+        .exists(
+          eb
+            .selectFrom("booklets")
+            .select("booklets.id")
+            .whereRef("booklets.studentId", "=", "students.id"),
+        )
+        .$castTo<boolean>()
+        .as("hasBooklet"),
     ]);
 }
 
@@ -136,7 +137,7 @@ export function updateStudent(
   office: Office,
   studentId: string,
   { isRenameConfirmed, ...input }: z.infer<typeof studentEditSchema>,
-): Promise<Change> {
+): Promise<Change & { hasStaleBooklet: boolean }> {
   return applyChange(office, async (transaction) => {
     const existing = await getStudent(transaction, studentId);
     const classmates = (await listStudents(transaction, existing.classId)).filter(
@@ -145,7 +146,7 @@ export function updateStudent(
     assertDistinct(input, classmates);
     if (needsRenameConfirmation({ existing, ...input }) && !isRenameConfirmed) {
       throw new FormError({
-        isRenameConfirmed: `${existing.displayName} already has pages or a named booklet. Tick the box to confirm the new name.`,
+        isRenameConfirmed: `${existing.displayName} may already have pages, here or on a teacher’s phone. Tick the box to confirm the new name.`,
       });
     }
 
@@ -160,7 +161,8 @@ export function updateStudent(
       number: [existing.rosterNo, rosterNo],
       "student ID": [existing.externalId, input.externalId],
     });
-    return { action: "student.update", summary };
+    const hasStaleBooklet = existing.hasBooklet && rosterNo !== existing.rosterNo;
+    return { action: "student.update", summary, hasStaleBooklet };
   });
 }
 

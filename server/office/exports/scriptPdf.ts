@@ -98,11 +98,18 @@ function describeMissingPages(pageNos: readonly number[]): string | null {
   return `Incomplete script · Missing ${pluralise(pageNos.length, "page")} ${formatPageRanges(pageNos)}`;
 }
 
+/** Without this label, marks recorded against the printed number would go to another student. */
+function describeRenumbering({ student, staleRosterNo }: StoredScript): string | null {
+  if (staleRosterNo === null) return null;
+  return `This student is now No. ${student.rosterNo} · The booklet was printed as No. ${staleRosterNo}`;
+}
+
 /** One PDF page for each active page, with the stored JPEG embedded byte for byte. */
 export async function createScriptPdf(
   storage: MediaStorage,
-  { pages, progress }: StoredScript,
+  script: StoredScript,
 ): Promise<Uint8Array> {
+  const { pages, progress } = script;
   const document = await PDFDocument.create({ updateMetadata: false });
   const images = await Promise.all(pages.map((page) => readImage(storage, page)));
 
@@ -113,6 +120,7 @@ export async function createScriptPdf(
         ? getPageLabel(page, pages)
         : `${describePosition(page)} was received, but its image cannot be found. Tell Sheaf’s operator.`,
       index === 0 ? describeMissingPages(progress.missingPageNos) : null,
+      index === 0 ? describeRenumbering(script) : null,
     ].filter((label) => label !== null);
     appendLabelledPage(document, jpeg ? await createImagePage(document, jpeg) : BLANK_PAGE, labels);
   }

@@ -19,17 +19,17 @@ const HEADINGS = {
     "name and surname", "surname and name", "surname forename", "forename surname",
     "last name first name", "first name last name", "nombre completo", "nombre y apellidos",
     "nom et prénom", "nome completo", "họ và tên", "adı soyadı", "姓名", "氏名", "성명", "фио",
-    "اسم الطالب",
+    "اسم الطالب", "student names", "pupil names", "full names",
   ],
   /** A whole name, or the other part where the list also has only a first or a last name. */
   name: [
     "name", "names", "student", "students", "pupil", "learner", "candidate", "nom", "nombre",
-    "nome", "naam", "nama", "名前", "이름", "الاسم", "שם", "नाम", "ชื่อ", "имя",
+    "nome", "naam", "nama", "名前", "이름", "الاسم", "שם", "नाम", "ชื่อ", "имя", "pupils", "learners",
   ],
   firstName: [
     "first name", "first names", "forename", "forenames", "given name", "given names", "first",
     "student first name", "legal first name", "legal forename", "preferred forename", "fname",
-    "prénom", "vorname", "voornaam", "nombres", "名",
+    "prénom", "vorname", "voornaam", "nombres", "名", "christian name", "other names",
   ],
   middleName: ["middle name", "middle names", "middle", "middle initial"],
   lastName: [
@@ -39,7 +39,12 @@ const HEADINGS = {
   ],
   email: ["email", "email address", "work email", "school email", "email id", "mail", "correo"],
   teacherName: ["teacher name", "teacher's name", "name of teacher", "teacher", "staff member"],
-  className: ["class", "class name", "form", "tutor group", "reg group", "homeroom", "klasse"],
+  className: [
+    "class", "class name", "form", "tutor group", "reg group", "registration group", "homeroom",
+    "klasse",
+  ],
+  /** The "B" of class 7B, where the class column holds only "7". */
+  section: ["section", "division", "stream"],
 };
 
 export type ListField = keyof typeof HEADINGS;

@@ -1,3 +1,5 @@
+const MAX_QUOTED_LENGTH = 40;
+
 export interface ImportProblem {
   /** As a spreadsheet numbers its rows. Null if the problem concerns the whole list. */
   rowNo: number | null;
@@ -25,4 +27,8 @@ export function createImportError(message: string, rowNo: number | null = null):
 export function assertNoProblems(problems: readonly ImportProblem[]): void {
   if (problems.length === 0) return;
   throw new ImportError([...problems].sort((a, b) => (a.rowNo ?? 0) - (b.rowNo ?? 0)));
+}
+
+export function quoteValue(value: string): string {
+  return `“${value.length > MAX_QUOTED_LENGTH ? `${value.slice(0, MAX_QUOTED_LENGTH)}…` : value}”`;
 }

@@ -3,16 +3,20 @@ import type { z } from "zod";
 import { formatCount, formatList } from "@/server/office/wording";
 
 import type { ListField } from "./headings";
-import { assertNoProblems, createImportError, type ImportProblem } from "./importError";
+import { assertNoProblems, createImportError, type ImportProblem, quoteValue } from "./importError";
 import { getClassKey, getNameKey } from "./matchKeys";
-import { countColumns, findHeaderLayout, inferLayout, type TableLayout } from "./tableLayout";
-import { type ListSource, readTables, type Table, type TableRow } from "./tables";
+import { findRowProblem, isFillerRow } from "./rowChecks";
+import {
+  countColumns,
+  findHeaderLayout,
+  findPartialNames,
+  inferLayout,
+  type TableLayout,
+} from "./tableLayout";
+import { type ListSource, readTables, type Table } from "./tables";
 
-const SUMMARY_PATTERN = /^((grand |sub)?totals?( students| pupils| staff)?|count)[\s:=\d]*$/i;
-const FORMULA_ERROR_PATTERN = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NULL!|NUM!|#+)$/;
 /** Chinese, Japanese and Korean names start with the family name, and have no space. */
 const FAMILY_NAME_FIRST_PATTERN = /^[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{scx=Hangul}]+$/u;
-const MAX_QUOTED_LENGTH = 40;
 
 export interface ListFormat {
   fields: readonly ListField[];
@@ -31,10 +35,6 @@ export interface ParsedList<Row> {
   rows: Row[];
   /** How the list was interpreted, for the preview. */
   notes: string[];
-}
-
-export function quoteValue(value: string): string {
-  return `“${value.length > MAX_QUOTED_LENGTH ? `${value.slice(0, MAX_QUOTED_LENGTH)}…` : value}”`;
 }
 
 function chooseLayout(tables: readonly Table[], format: ListFormat): TableLayout {
@@ -80,27 +80,6 @@ function composeName(values: Partial<Record<ListField, string>>): string {
     : parts.join(" ");
 }
 
-/** A repeated header, a total, or a numbered line that was left blank. */
-function isFillerRow({ cells }: TableRow, { header, columns }: TableLayout): boolean {
-  const texts = cells.filter((cell) => /\p{L}/u.test(cell));
-  return (
-    cells.every((cell, index) => cell === (header?.cells[index] ?? "")) ||
-    (texts.length === 1 && SUMMARY_PATTERN.test(texts[0])) ||
-    cells.every((cell, index) => cell === "" || (index === columns.rosterNo && /^\d+$/.test(cell)))
-  );
-}
-
-function findRowProblem({ cells }: TableRow, layout: TableLayout): string | null {
-  const { table, header, columns } = layout;
-  if (header && table.sheetName === null && cells.slice(header.cells.length).some(Boolean)) {
-    return "There are more cells than headings. Put quotation marks around a name with a comma.";
-  }
-  const formulaError = Object.values(columns)
-    .map((index) => cells[index] ?? "")
-    .find((cell) => FORMULA_ERROR_PATTERN.test(cell));
-  return formulaError ? `${quoteValue(formulaError)} is a spreadsheet error, not a value.` : null;
-}
-
 function describeLayout({ table, header, columns }: TableLayout): string[] {
   if (header === null) return ["The list has no headings, so every row was read as a person."];
 
@@ -113,7 +92,7 @@ function describeLayout({ table, header, columns }: TableLayout): string[] {
     );
   const sheet = table.sheetName === null ? "" : ` from the sheet ${quoteValue(table.sheetName)}`;
   const unused = listHeadings(false);
-  const titleRowCount = table.rows.indexOf(header);
+  const titleRowCount = table.rows.findIndex(({ rowNo }) => rowNo === header.rowNo);
   return [
     `Read ${listHeadings(true)}${sheet}.`,
     unused !== "" && `Left out ${unused}.`,
@@ -127,7 +106,11 @@ export async function readListRecords(
   format: ListFormat,
 ): Promise<ParsedList<ListRecord>> {
   const layout = chooseLayout(await readTables(source), format);
-  const problems = [...layout.table.syntaxProblems, ...layout.problems];
+  const problems = [
+    ...layout.table.syntaxProblems,
+    ...layout.problems,
+    ...findPartialNames(layout),
+  ];
   const records: ListRecord[] = [];
   const skippedRowNos: string[] = [];
 

@@ -8,12 +8,11 @@ import {
 } from "@/server/office/fields";
 import { formatCount, formatList } from "@/server/office/wording";
 
-import { assertNoProblems, createImportError, type ImportProblem } from "./importError";
+import { assertNoProblems, createImportError, type ImportProblem, quoteValue } from "./importError";
 import {
   findDuplicateRows,
   type ListRecord,
   type ParsedList,
-  quoteValue,
   readListRecords,
   validateRecords,
 } from "./listRecords";
@@ -23,6 +22,7 @@ import type { ListSource } from "./tables";
 // prettier-ignore
 const ROSTER_FIELDS = [
   "externalId", "rosterNo", "fullName", "name", "firstName", "middleName", "lastName", "className",
+  "section",
 ] as const;
 
 export const studentSchema = z.object({
@@ -34,11 +34,13 @@ export type RosterRow = z.infer<typeof studentSchema> & { rowNo: number };
 
 /** Keeps only the rows of `className` from a list of several classes. */
 function selectClass(list: ParsedList<ListRecord>, className: string): ParsedList<ListRecord> {
-  const getKey = ({ values }: ListRecord) => getClassKey(values.className ?? "");
-  const labelledRows = list.rows.filter((record) => getKey(record) !== "");
-  const labels = new Map(labelledRows.map((row) => [getKey(row), row.values.className ?? ""]));
-  const quotedLabels = formatList([...labels.values()].map(quoteValue));
   const classKey = getClassKey(className);
+  const getLabel = ({ values: { className: label = "", section = "" } }: ListRecord) =>
+    label === "" || getClassKey(label) === classKey ? label : `${label} ${section}`.trim();
+  const getKey = (record: ListRecord) => getClassKey(getLabel(record));
+  const labelledRows = list.rows.filter((record) => getKey(record) !== "");
+  const labels = new Map(labelledRows.map((row) => [getKey(row), getLabel(row)]));
+  const quotedLabels = formatList([...labels.values()].map(quoteValue));
 
   if (labels.size <= 1) {
     const isOtherClass = labels.size === 1 && !labels.has(classKey);
@@ -83,7 +85,7 @@ function findAmbiguousRows(rows: readonly RosterRow[]): ImportProblem[] {
       ({ displayName }) => getNameKey(displayName),
       (row, first) =>
         `“${row.displayName}” is also in row ${first.rowNo}. If they are two students, give ` +
-        "each a student ID, or add a middle name.",
+        "each a student ID, or add a middle name to the one who is new to the class.",
     ),
   ];
 }

@@ -10,8 +10,10 @@ export interface RosterStudent {
   rosterNo: number;
   displayName: string;
   archivedAt: Date | null;
-  /** The student has pages, or a named booklet whose pages will be filed under them. */
-  hasScripts: boolean;
+  /** The class has a session. The server cannot know of pages that are still on a phone. */
+  mayHavePages: boolean;
+  /** A named or numbered booklet has been printed, which shows the roster number of that day. */
+  hasBooklet: boolean;
 }
 
 type Matches = Map<RosterRow, RosterStudent>;

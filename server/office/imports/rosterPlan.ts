@@ -22,7 +22,7 @@ export function needsRenameConfirmation({
   existing,
   displayName,
 }: Pick<RosterEntry, "existing" | "displayName">): boolean {
-  return !!existing?.hasScripts && getNameKey(existing.displayName) !== getNameKey(displayName);
+  return !!existing?.mayHavePages && getNameKey(existing.displayName) !== getNameKey(displayName);
 }
 
 export function isUpdate({ existing, displayName, rosterNo, externalId }: RosterEntry): boolean {

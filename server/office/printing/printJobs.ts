@@ -5,7 +5,6 @@ import { type Exam, getExam } from "@/server/office/exams/examStore";
 import { formatFileName } from "@/server/office/exports/fileNames";
 import type { Download } from "@/server/office/http/routing";
 import { applyChange, type Office } from "@/server/office/office";
-import { generateCode } from "@/server/office/randomCode";
 import { describeSession, type Session } from "@/server/office/sessions/sessionQueries";
 import { formatCount } from "@/server/office/wording";
 import { createBookletPdf } from "@/server/print/bookletPdf";
@@ -13,8 +12,8 @@ import { createLinedPaper } from "@/server/print/linedPaper";
 import { renderPdfPages } from "@/server/print/pdfRendering";
 import type { SheetFormat } from "@/server/print/sheetLayout";
 
-/** 40 bits. The longest marker then still fits a version 2 QR code. */
-const BOOKLET_ID_LENGTH = 8;
+import { assignBookletIds, recordPrintedRosterNos } from "./bookletStore";
+
 const PREVIEW_PIXELS = 1000;
 
 export interface PrintSettings {
@@ -36,37 +35,6 @@ async function freezeExam(office: Office, examId: string): Promise<Exam> {
     .where("id", "=", exam.id)
     .execute();
   return exam;
-}
-
-/** Returns booklet ids by student id. A student keeps their id, so a reprint matches the original. */
-async function assignBookletIds(
-  { db, schoolId }: Office,
-  sessionId: string,
-  students: readonly Student[],
-): Promise<Map<string, string>> {
-  // An insert that collides with an existing id is skipped, and retried by the next iteration.
-  while (true) {
-    const booklets = await db
-      .selectFrom("booklets")
-      .select(["id", "studentId"])
-      .where((eb) => eb.and({ schoolId, sessionId }))
-      .execute();
-    const bookletIds = new Map(booklets.map(({ id, studentId }) => [studentId, id]));
-    const newBooklets = students
-      .filter(({ id }) => !bookletIds.has(id))
-      .map(({ id: studentId }) => ({
-        id: generateCode(BOOKLET_ID_LENGTH),
-        schoolId,
-        sessionId,
-        studentId,
-      }));
-    if (newBooklets.length === 0) return bookletIds;
-    await db
-      .insertInto("booklets")
-      .values(newBooklets)
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-  }
 }
 
 export async function printMaster(
@@ -92,12 +60,17 @@ export async function printNamedBooklets(
   students: readonly Student[],
   { sheetFormat, isDoubleSided, showsNames }: PrintSettings & { showsNames: boolean },
 ): Promise<Download> {
-  const { exam, bookletIds } = await applyChange(office, async (transaction) => ({
-    exam: await freezeExam(transaction, session.examId),
-    bookletIds: await assignBookletIds(transaction, session.id, students),
-    action: "session.print",
-    summary: `Made ${formatCount(students.length, showsNames ? "named booklet" : "numbered booklet")} of ${describeSession(session)}.`,
-  }));
+  const { exam, bookletIds } = await applyChange(office, async (transaction) => {
+    const exam = await freezeExam(transaction, session.examId);
+    const bookletIds = await assignBookletIds(transaction, session.id, students);
+    await recordPrintedRosterNos(transaction, session.id, students);
+    const bookletCount = formatCount(
+      students.length,
+      showsNames ? "named booklet" : "numbered booklet",
+    );
+    const summary = `Made ${bookletCount} of ${describeSession(session)}.`;
+    return { exam, bookletIds, action: "session.print", summary };
+  });
   const booklets = students.map(({ id, rosterNo, displayName }) => ({
     bookletId: bookletIds.get(id)!,
     rosterNo,

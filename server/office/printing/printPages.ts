@@ -15,6 +15,8 @@ import { renderCallout, renderName } from "@/server/office/ui/widgets";
 import { formatCount, formatRosterNo } from "@/server/office/wording";
 import { type Html, html, type HtmlValue } from "@/server/web/html";
 
+import type { StaleBooklet } from "./bookletStore";
+
 export const ALL_STUDENTS = "all";
 
 export interface SessionPrintView {
@@ -23,6 +25,7 @@ export interface SessionPrintView {
   students: readonly Student[];
   /** Students whose name has a character that no bundled font covers. */
   unprintableStudents: readonly Student[];
+  staleBooklets: readonly StaleBooklet[];
 }
 
 function createInitialForm(): FormState {
@@ -102,12 +105,23 @@ function renderUnprintableName({ id, displayName }: Student): Html {
   );
 }
 
+function renderStaleBooklets(staleBooklets: readonly StaleBooklet[]): Html {
+  const [{ displayName, printedRosterNo, rosterNo }] = staleBooklets;
+  return renderCallout(
+    "flagged",
+    html`The roster number on ${formatCount(staleBooklets.length, "printed booklet")} is out of
+    date: ${renderName(displayName)} was No. ${printedRosterNo} and is now No. ${rosterNo}. If the
+    exam has not been sat yet, print again and throw the old copies away. If it has, do not print
+    again: each script stays with its student.`,
+  );
+}
+
 export function renderSessionPrintPage(
   office: Office,
   view: SessionPrintView,
   form = createInitialForm(),
 ): OfficePage {
-  const { session, exam, students, unprintableStudents } = view;
+  const { session, exam, students, unprintableStudents, staleBooklets } = view;
   const studentSelect = renderSelect(form, {
     name: "studentId",
     label: "Booklets for",
@@ -129,6 +143,7 @@ export function renderSessionPrintPage(
     subtitle: renderSessionName(session),
     backUrl: getSessionPath(session.id),
     content: renderPrintForm(office, exam, form, [
+      staleBooklets.length > 0 && renderStaleBooklets(staleBooklets),
       renderChoices(form, {
         name: "bookletKind",
         label: "What to print",

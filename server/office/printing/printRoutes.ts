@@ -12,6 +12,7 @@ import { loadSession, SESSION_ROUTE } from "@/server/office/sessions/sessionRout
 import { formatCount } from "@/server/office/wording";
 import { canShapeText } from "@/server/print/textShaping";
 
+import { listStaleBooklets } from "./bookletStore";
 import { printMaster, printNamedBooklets, renderFirstPage } from "./printJobs";
 import {
   ALL_STUDENTS,
@@ -44,7 +45,13 @@ async function loadSessionPrintView(
   for (const student of students) {
     if (!(await canShapeText(student.displayName))) unprintableStudents.push(student);
   }
-  return { session, students, unprintableStudents, exam: await getExam(office, session.examId) };
+  return {
+    session,
+    students,
+    unprintableStudents,
+    staleBooklets: await listStaleBooklets(office, session.id),
+    exam: await getExam(office, session.examId),
+  };
 }
 
 export async function printRoutes(app: FastifyInstance): Promise<void> {

@@ -1,6 +1,7 @@
 import { deriveProgress, isExtraSheet } from "@/rules/status";
 import { groupBy } from "@/server/collections";
 import { createNotFoundError, type Office } from "@/server/office/office";
+import { listStaleBooklets } from "@/server/office/printing/bookletStore";
 import type { Session } from "@/server/office/sessions/sessionQueries";
 import {
   deriveCaptureSets,
@@ -10,7 +11,10 @@ import {
 
 import { countTotals, type Script, type ScriptCapture } from "./script";
 
-export type StoredScript = Script<SessionCapture>;
+export interface StoredScript extends Script<SessionCapture> {
+  /** The roster number on the student's booklet, if that is no longer their number. */
+  staleRosterNo: number | null;
+}
 type Rosters = Awaited<ReturnType<typeof loadRosters>>;
 
 async function loadRosters({ db, schoolId }: Office, sessions: readonly Session[]) {
@@ -72,11 +76,19 @@ function buildScripts<Capture extends ScriptCapture>(
 
 /** By roster number, with removed students last. */
 export async function listScripts(office: Office, session: Session): Promise<StoredScript[]> {
-  return buildScripts(
+  const scripts = buildScripts(
     session,
     await loadRosters(office, [session]),
     await listSessionCaptures(office.db, session.id),
   );
+  const staleBooklets = await listStaleBooklets(office, session.id);
+  const staleRosterNos = new Map(
+    staleBooklets.map(({ studentId, printedRosterNo }) => [studentId, printedRosterNo]),
+  );
+  return scripts.map((script) => ({
+    ...script,
+    staleRosterNo: staleRosterNos.get(script.student.id) ?? null,
+  }));
 }
 
 export function getScript(scripts: readonly StoredScript[], studentId: string): StoredScript {
