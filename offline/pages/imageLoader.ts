@@ -30,8 +30,7 @@ export class ImageLoader {
   }
 
   async readImage(page: PageKey, size: ImageSize): Promise<Uint8Array> {
-    const { files, path } = await this.locateImage(page, size);
-    return files.readFile(path);
+    return readImageFile(await this.locateImage(page, size));
   }
 
   async measureImage(bytes: Uint8Array): Promise<{ width: number; height: number }> {
@@ -53,7 +52,8 @@ export class ImageLoader {
     this.displayedPhotos.delete(page.id);
     const { files, path } = await this.locateImage(page, "full");
     const { width, height } =
-      model.captures.get(page.id) ?? (await this.measureImage(await files.readFile(path)));
+      model.captures.get(page.id) ??
+      (await this.measureImage(await readImageFile({ files, path })));
     return { uri: await files.getUri(path), width, height, corners: null };
   }
 
@@ -67,7 +67,7 @@ export class ImageLoader {
     if (!(await files.hasFile(photo.path))) {
       throw new OperationError("page_changed", `The photo of page ${page.id} was evicted`);
     }
-    return { bytes: await files.readFile(photo.path), photo };
+    return { bytes: await readImageFile({ files, path: photo.path }), photo };
   }
 
   private async locateImage(page: PageKey, size: ImageSize): Promise<FileLocation> {
@@ -109,6 +109,15 @@ export class ImageLoader {
         throw await this.context.createStorageError(cause);
       }
     });
+  }
+}
+
+/** The system can empty the cache between finding a file and reading it. */
+async function readImageFile({ files, path }: FileLocation): Promise<Uint8Array> {
+  try {
+    return await files.readFile(path);
+  } catch (cause) {
+    throw new OperationError("storage_failed", `Cannot read "${path}"`, { cause });
   }
 }
 

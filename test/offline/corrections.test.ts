@@ -118,6 +118,17 @@ describe("moving", () => {
     expect(phone.getStudent(OTHER_STUDENT).pages).toEqual([]);
   });
 
+  test("reports a cache that is emptied just after the download", async ({ phone, otherPhone }) => {
+    const page = await otherPhone.capturePage(1);
+    await phone.account.refreshSessions();
+    phone.hardware.interceptIo = ({ name, run }) => {
+      if (name === "cacheFiles.readFile") phone.hardware.cacheFiles.contents.clear();
+      return run();
+    };
+    const move = phone.account.corrections.movePages([page], OTHER_STUDENT.studentId);
+    await expect(move).rejects.toMatchObject({ reason: "storage_failed" });
+  });
+
   test("happens once if it is requested twice", async ({ phone }) => {
     const page = await phone.capturePage(1);
     const movePage = () => phone.account.corrections.movePages([page], OTHER_STUDENT.studentId);
