@@ -15,6 +15,12 @@ export interface PageKey {
   sessionId: string;
 }
 
+/** Some or all of one student's pages. */
+export interface StudentPages {
+  studentId: string;
+  pages: PageKey[];
+}
+
 export interface NewShot {
   sessionId: string;
   /** `saveShot` takes ownership and disposes it, also on failure. */
@@ -52,6 +58,8 @@ export interface CorrectionService {
   cropPage(page: PageKey, corners: Quad): Promise<string>;
   /** Moves all of `pages` or none. Resolves to the new ids, in the same order. */
   movePages(pages: PageKey[], targetStudentId: string): Promise<string[]>;
+  /** Gives `first.pages` to `second.studentId` and the reverse. Moves all of them or none. */
+  swapPages(first: StudentPages, second: StudentPages): Promise<void>;
   /** Newest first. While offline, only the versions on this phone. */
   listEarlierVersions(student: StudentKey, pageNo: number): Promise<EarlierVersion[]>;
   restoreVersion(version: EarlierVersion): Promise<string>;

@@ -42,6 +42,12 @@ export function createCorrectionService(
     return { ...copy, draft: { ...copy.draft, ...cell, flags } };
   }
 
+  async function copyToStudent(keys: PageKey[], studentId: string): Promise<PageCopy[]> {
+    const copies: PageCopy[] = [];
+    for (const key of keys) copies.push(await copyToCell(key, { studentId }));
+    return copies;
+  }
+
   return {
     undoShot: (key) => undoShot(context, copier, key),
     listEarlierVersions: (student, pageNo) => listEarlierVersions(context, student, pageNo),
@@ -64,10 +70,16 @@ export function createCorrectionService(
     },
 
     async movePages(keys, studentId) {
-      const copies: PageCopy[] = [];
-      for (const key of keys) copies.push(await copyToCell(key, { studentId }));
+      const copies = await copyToStudent(keys, studentId);
       await commitRefiledCopies(copies);
       return copies.map((copy) => copy.draft.id);
+    },
+
+    async swapPages(first, second) {
+      await commitRefiledCopies([
+        ...(await copyToStudent(first.pages, second.studentId)),
+        ...(await copyToStudent(second.pages, first.studentId)),
+      ]);
     },
 
     async rotatePage(key, quarterTurns) {

@@ -145,6 +145,33 @@ describe("moving", () => {
   });
 });
 
+describe("swapping", () => {
+  const otherShot = { label: "other", studentId: OTHER_STUDENT.studentId };
+
+  test("exchanges two students' pages", async ({ phone, school }) => {
+    await phone.account.corrections.swapPages(
+      { ...STUDENT, pages: [await phone.capturePage(1)] },
+      { ...OTHER_STUDENT, pages: [await phone.capturePage(1, otherShot)] },
+    );
+    await flushMicrotasks();
+    expect(school.listActivePages(STUDENT)).toEqual(["1: other"]);
+    expect(school.listActivePages(OTHER_STUDENT)).toEqual(["1: page 1"]);
+  });
+
+  test("moves nothing if the second booklet cannot be written", async ({ phone }) => {
+    const first = { ...STUDENT, pages: [await phone.capturePage(1)] };
+    const second = { ...OTHER_STUDENT, pages: [await phone.capturePage(1, otherShot)] };
+    let writeCount = 0;
+    phone.hardware.interceptIo = ({ name, run }) => {
+      if (name === "files.writeFile" && ++writeCount === 3) phone.hardware.disk.freeBytes = 0;
+      return run();
+    };
+    const swap = phone.account.corrections.swapPages(first, second);
+    await expect(swap).rejects.toMatchObject({ reason: "storage_full" });
+    expect(phone.getStudent().pages).toMatchObject([{ id: first.pages[0].id }]);
+  });
+});
+
 describe("rotating", () => {
   test("supersedes the page with its rotated image", async ({ phone, school }) => {
     await phone.account.corrections.rotatePage(await phone.capturePage(1), 1);
