@@ -5,7 +5,10 @@ import type { Database } from "@/server/db/tables";
 import { RefusalError } from "@/server/http/errors";
 import type { MediaStorage } from "@/server/storage/mediaStorage";
 
-/** One request by a signed-in administrator. Every query filters on `schoolId`. */
+/**
+ * One request by a signed-in administrator.
+ * Every query filters on `schoolId`, or on an id loaded with it.
+ */
 export interface Office extends Account {
   db: Database;
   storage: MediaStorage;

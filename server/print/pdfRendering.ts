@@ -2,8 +2,8 @@ import { once } from "node:events";
 import path from "node:path";
 import { Worker } from "node:worker_threads";
 
-// The bundle in server/dist/ is at the same depth as this file.
-const WORKER_PATH = path.join(__dirname, "../print/pdfRenderWorker.mjs");
+// server/bundle.mjs copies the worker next to the bundle.
+const WORKER_PATH = path.join(__dirname, "pdfRenderWorker.mjs");
 const DEFAULT_TIMEOUT_MS = 60_000;
 
 /** 8-bit luminance in row-major order. */

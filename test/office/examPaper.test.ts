@@ -34,6 +34,11 @@ async function stampPdf(source: Buffer): Promise<Uint8Array> {
   return createBookletPdf({ exam: EXAM, paper: (await preparePaper(source)).pdf, booklets: null });
 }
 
+async function stampBlankSheet(size = A4): Promise<Uint8Array> {
+  const paper = await createPdf((page) => setContent(page, ""), size);
+  return createBookletPdf({ exam: EXAM, paper, booklets: null });
+}
+
 async function findPreparedInk(source: Buffer) {
   const [page] = await renderPages((await preparePaper(source)).pdf, A4.height);
   return findInkBounds(page, A4);
@@ -57,10 +62,7 @@ describe.for([
     }, size);
     const prepared = await preparePaper(source);
     const [content] = await renderPages(prepared.pdf, 600);
-    const [stamp] = await renderPages(
-      await stampPdf(await createPdf(() => {}, expectedSheet)),
-      600,
-    );
+    const [stamp] = await renderPages(await stampBlankSheet(expectedSheet), 600);
     const ink = getBoxSize(findInkBounds(content, expectedSheet)!);
 
     expect(prepared.shrunkPageNos).toEqual([1]);
@@ -129,7 +131,7 @@ test.for<[string, (page: PDFPage) => void]>([
   ],
 ])("answers %s are not printed", async ([, drawAnswers]) => {
   const [stamped] = await renderPages(await stampPdf(await createPdf(drawAnswers)), 300);
-  const [blank] = await renderPages(await stampPdf(await createPdf(() => {})), 300);
+  const [blank] = await renderPages(await stampBlankSheet(), 300);
   expect(Buffer.compare(stamped.data, blank.data)).toBe(0);
 });
 

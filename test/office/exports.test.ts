@@ -3,7 +3,7 @@ import { buffer as readStream } from "node:stream/consumers";
 import { setTimeout } from "node:timers/promises";
 
 import { parse as parseContentDisposition } from "content-disposition";
-import { unzipSync } from "fflate";
+import { unzipSync, ZipPassThrough } from "fflate";
 import { parse as parseCsv } from "papaparse";
 import { describe, expect } from "vitest";
 
@@ -103,6 +103,16 @@ describe("the class ZIP", () => {
     expect(await listEmbeddedImages(files["Chloe Nguyen (03).pdf"])).toEqual([page.jpeg]);
   });
 
+  test("records each file's CRC-32", async ({ school }) => {
+    const { bytes } = await school.getPage(`${school.sessionPath}/scripts.zip`);
+    const reference = new ZipPassThrough(REPORT_FILE_NAME);
+    reference.ondata = () => {};
+    reference.push(unzipSync(bytes)[REPORT_FILE_NAME], true);
+
+    // The checksum is 16 bytes into the file's central directory header.
+    expect(bytes.readInt32LE(bytes.indexOf("PK\x01\x02") + 16)).toBe(reference.crc);
+  });
+
   test("by number contains no name", async ({ school }) => {
     await school.uploadPage(1, 1);
     const files = await downloadZip(school, "number");
@@ -147,8 +157,7 @@ describe("the class ZIP", () => {
 
     await once(zip, "readable");
     await setTimeout(200);
-    // One PDF in each of the stream's two buffers, and one waiting to be written.
-    expect(readKeys.length).toBeLessThanOrEqual(3);
+    expect(readKeys).toEqual(["0"]);
 
     await readStream(zip);
     expect(readKeys).toHaveLength(20);

@@ -3,10 +3,22 @@ import { PDFiumLibrary } from "@hyzyla/pdfium";
 import { decodeQR } from "qr/decode.js";
 import sharp from "sharp";
 
-import { type RenderedPage, renderPdfPages } from "@/server/print/pdfRendering";
+import type { RenderedPage } from "@/server/print/pdfRendering";
 
-export function renderPages(pdf: Uint8Array, longSidePixels = 1400): Promise<RenderedPage[]> {
-  return renderPdfPages(pdf, { longSidePixels });
+/** One instance for a test file. `renderPdfPages` would start a worker and load PDFium each time. */
+const pdfium = PDFiumLibrary.init();
+
+async function loadPages(pdf: Uint8Array) {
+  return [...(await (await pdfium).loadDocument(pdf)).pages()];
+}
+
+export async function renderPages(pdf: Uint8Array, longSidePixels = 1400): Promise<RenderedPage[]> {
+  const renderings = (await loadPages(pdf)).map((page) => {
+    const { originalWidth, originalHeight } = page.getOriginalSize();
+    const scale = longSidePixels / Math.max(originalWidth, originalHeight);
+    return page.render({ scale, colorSpace: "Gray" });
+  });
+  return Promise.all(renderings);
 }
 
 export function toSharp({ data, width, height }: RenderedPage) {
@@ -41,11 +53,7 @@ export async function listMarkers(pdf: Uint8Array, longSidePixels?: number): Pro
 }
 
 export async function listPageTexts(pdf: Uint8Array): Promise<string[]> {
-  const library = await PDFiumLibrary.init();
-  const document = await library.loadDocument(pdf);
-  const texts = [...document.pages()].map((page) => page.getText());
-  library.destroy();
-  return texts;
+  return (await loadPages(pdf)).map((page) => page.getText());
 }
 
 /** Returns the encoded bytes of each page's image. */

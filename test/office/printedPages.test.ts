@@ -15,6 +15,12 @@ const BOOKLET = { bookletId: "K7Q2M9XD", rosterNo: 3, displayName: "Chloe Nguyen
 const EXPECTED_MARKER = { paperCode: "MTH7B2", pageNo: 2, pageCount: 2, bookletId: "K7Q2M9XD" };
 const PIXELS_PER_POINT = 2.4;
 
+const PREPARED_PAPERS = {
+  a4: await preparePaper(await createSamplePaper(2, "a4")),
+  letter: await preparePaper(await createSamplePaper(2, "letter")),
+};
+const pageReader = await createNodePageReader();
+
 interface PrintOptions {
   /** The page size of the PDF. */
   format?: SheetFormat;
@@ -32,9 +38,7 @@ async function printPage({
   scale = 1,
   isLined,
 }: PrintOptions = {}): Promise<Buffer> {
-  const paper = isLined
-    ? await createLinedPaper(EXAM, format)
-    : (await preparePaper(await createSamplePaper(2, format))).pdf;
+  const paper = isLined ? await createLinedPaper(EXAM, format) : PREPARED_PAPERS[format].pdf;
   const [, page] = await renderPages(
     await createBookletPdf({ exam: EXAM, paper, booklets: [BOOKLET] }),
     2000,
@@ -57,7 +61,7 @@ async function printPage({
 }
 
 async function photographAndRead(options: SceneOptions) {
-  const photo = await (await createNodePageReader()).openPhoto((await renderScene(options)).jpeg);
+  const photo = await pageReader.openPhoto((await renderScene(options)).jpeg);
   try {
     return await photo.readPage();
   } finally {

@@ -8,6 +8,7 @@ import type { TestServer } from "@/dev/services/testServer";
 import { buildServer } from "@/server/buildServer";
 import { deriveCsrfToken } from "@/server/office/http/csrf";
 import { HOME_PATH, SIGN_IN_PATH, SIGN_OUT_PATH } from "@/server/office/paths";
+import { createSchool } from "@/server/office/school/schoolStore";
 
 import { officeTest as test } from "./officeTest";
 
@@ -81,15 +82,13 @@ describe("create-school", () => {
   });
 
   test("creates nothing if the address has an account", async ({ server, school }) => {
-    const args = [
-      "--name",
-      "Second",
-      "--admin-name",
-      "Grace",
-      "--admin-email",
-      school.administrator.email,
-    ];
-    await expect(runCreateSchool(server, args)).rejects.toThrow("already has an account");
+    const input = {
+      name: "Second",
+      timeZone: "UTC",
+      adminName: "Grace",
+      adminEmail: school.administrator.email,
+    };
+    await expect(createSchool(server.db, input)).rejects.toThrow("already has an account");
     expect(
       await server.db.selectFrom("schools").select("id").where("name", "=", "Second").execute(),
     ).toEqual([]);

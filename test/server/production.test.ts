@@ -10,6 +10,7 @@ import path from "node:path";
 import { generate as generateCertificate } from "selfsigned";
 import { afterEach, beforeAll, beforeEach, describe, expect, it, onTestFinished } from "vitest";
 
+import { createOfficeClient } from "@/dev/office/officeClient";
 import { createTemporaryDatabase } from "@/dev/services/postgres";
 import {
   buildEnvironment,
@@ -19,6 +20,7 @@ import {
   spawnServer,
 } from "@/dev/services/serverProcess";
 import { startTestServer, type TestServer } from "@/dev/services/testServer";
+import { getExamPath } from "@/server/office/paths";
 import { generatePageKey } from "@/server/pages/pageKeys";
 import { checkObject } from "@/server/storage/verifyMedia";
 import {
@@ -106,6 +108,16 @@ describe("npm start", () => {
     const tab = openSignIn(loadBalancer, { headers: PROXY_HEADERS });
     const { grant } = await tab.proveEmail(client.teacher.email);
     expect((await tab.exchangeGrant(grant)).body.user.id).toBe(client.teacher.id);
+  });
+
+  it("renders an exam's preview with the PDF worker in server/dist", async () => {
+    const { schoolId, examId } = client.session;
+    const administrator = await services.createUser({ schoolId, isAdministrator: true });
+    const token = await services.createToken(administrator.id, "office");
+    const office = createOfficeClient((await startInstance()).url, token, PROXY_HEADERS);
+
+    const { headers } = await office.getPage(`${getExamPath(examId)}/preview.png`);
+    expect(headers.get("content-type")).toBe("image/png");
   });
 
   it("serves only TLS when given certificate files", async () => {
