@@ -45,6 +45,7 @@ export async function openAccount(
   const sync: SessionSync = new SessionSync(context, queue);
 
   function runChecks(): void {
+    void device.backups.deleteExpiredBackups();
     context.checkFreeBytes().catch(ignoreError);
     discardInactiveDamagedPages(context).catch(ignoreError);
     if (device.status.getState().isOnline) void sync.syncSessionList();

@@ -7,6 +7,7 @@ import { AccountModel } from "./model/accountModel";
 import type { OfflinePorts } from "./ports";
 import { AccountRepository } from "./storage/accountRepository";
 import type { Database } from "./storage/database";
+import type { FileBackups } from "./storage/fileBackups";
 import type { RowChanges } from "./storage/rows";
 import type { StorageCleaner } from "./storage/storageCleaner";
 import { OperationError } from "./types";
@@ -20,6 +21,7 @@ export interface DeviceContext {
   /** Spans accounts, because a render can outlive a sign-out and its owner can sign in again. */
   renderLock: Mutex;
   cleaner: StorageCleaner;
+  backups: FileBackups;
   status: DeviceStatusStore;
 }
 
@@ -43,7 +45,7 @@ export class AccountContext {
 
   constructor(
     readonly device: DeviceContext,
-    ownerUserId: string,
+    private readonly ownerUserId: string,
     private readonly token: string,
     /** Aborted at sign-out. */
     readonly signal: AbortSignal,
@@ -157,7 +159,9 @@ export class AccountContext {
   }
 
   private async writeFiles(files: NewFile[]): Promise<void> {
-    for (const { path, bytes } of files) await this.ports.files.writeFile(path, bytes);
+    for (const { path, bytes } of files) {
+      await this.device.backups.writeFileWithBackup(this.ownerUserId, path, bytes);
+    }
   }
 
   private async deleteFilesOnFailure(files: NewFile[], task: () => Promise<void>): Promise<void> {

@@ -11,6 +11,7 @@ import { createDeviceStatusStore, trackDeviceStatus, waitForNetworkState } from 
 import type { OfflinePorts, Unsubscribe } from "./ports";
 import { Database } from "./storage/database";
 import { loadDeviceSettings, saveDeviceSettings } from "./storage/deviceRepository";
+import { FileBackups } from "./storage/fileBackups";
 import { StorageCleaner } from "./storage/storageCleaner";
 import {
   type AuthState,
@@ -48,7 +49,8 @@ export function createSheafClient(ports: OfflinePorts): SheafClient {
       const database = new Database(await ports.openDatabase());
       const writeLock = new Mutex();
       const cleaner = new StorageCleaner(ports, database, writeLock);
-      device = { ports, database, writeLock, renderLock: new Mutex(), cleaner, status };
+      const backups = new FileBackups(ports, database);
+      device = { ports, database, writeLock, renderLock: new Mutex(), cleaner, backups, status };
     }
     return device;
   }
@@ -58,8 +60,9 @@ export function createSheafClient(ports: OfflinePorts): SheafClient {
       if (getAuth().status === "signed_in" || getAuth().status === "signed_out") return;
       subscriptions ??= subscribeToSystem();
       try {
-        const { database } = await openDevice();
+        const { database, backups } = await openDevice();
         await database.migrateSchema();
+        await backups.restoreDamagedFiles();
         const settings = await loadDeviceSettings(database);
         store.setState({ deviceSettings: { ...DEFAULT_DEVICE_SETTINGS, ...settings } });
         await ports.clearImageCaches().catch(ignoreError);
@@ -94,6 +97,7 @@ export function createSheafClient(ports: OfflinePorts): SheafClient {
 
   async function cleanStorage(): Promise<void> {
     if (getAuth().status === "storage_error") return;
+    await device?.backups.deleteExpiredBackups();
     await device?.cleaner.cleanStorage().catch(ignoreError);
   }
 

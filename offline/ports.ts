@@ -4,7 +4,7 @@ import type { PageReader } from "@/vision/types";
 import type { SheafApi } from "./api";
 
 export type Unsubscribe = () => void;
-export type SqlValue = string | number | null;
+export type SqlValue = string | number | Uint8Array | null;
 
 /** One SQLite connection. The store serialises calls and issues its own PRAGMA, BEGIN and COMMIT. */
 export interface SqlDriver {

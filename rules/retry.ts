@@ -22,12 +22,16 @@ export function getRemainingDelayMs(
 
 interface RefusedJob {
   refusalCode: string | null;
+  attempts: number;
+  /** The session's `updatedAt` before the refusal. */
+  sessionUpdatedAt: string | null;
   studentId: string;
   pageNo: number | null;
 }
 
 interface AssignedSession {
   isClosed: boolean;
+  updatedAt: string;
   exam: { pageCount: number };
   students: readonly { id: string }[];
 }
@@ -39,10 +43,18 @@ const REVERSIBLE_REFUSAL_CODES = new Set<string | null>([
   "page_out_of_range",
 ]);
 
-/** Whether the office caused the refusal of `job`, and `session` would now accept it. */
-export function isRefusalResolved(job: RefusedJob, session: AssignedSession): boolean {
+/**
+ * Whether `session`, fetched after the refusal of `job`, shows that the office has undone its cause.
+ * The attempt limit still applies, so no server response can cause an endless loop.
+ */
+export function shouldResendRefusedJob(job: RefusedJob, session: AssignedSession): boolean {
+  // Reopening a session changes its `updatedAt`.
+  if (job.refusalCode === "session_closed" && session.updatedAt === job.sessionUpdatedAt) {
+    return false;
+  }
   return (
     REVERSIBLE_REFUSAL_CODES.has(job.refusalCode) &&
+    job.attempts < MAX_AUTOMATIC_ATTEMPTS &&
     !session.isClosed &&
     session.students.some((student) => student.id === job.studentId) &&
     (job.pageNo === null || job.pageNo <= session.exam.pageCount)

@@ -24,6 +24,7 @@ export class StandInSession {
   private readonly markedIds = { set_aside: new Set<string>(), checked: new Set<string>() };
   private readonly absences = new Map<string, AbsenceUpdate & { id: string; studentId: string }>();
   private readonly createdAt = new Date();
+  private updatedAt = this.createdAt;
   private changeCount = 0;
 
   constructor(readonly definition: DemoSession) {
@@ -41,6 +42,8 @@ export class StandInSession {
 
   updateOfficeState(changes: Partial<OfficeState>): void {
     this.officeState = { ...this.officeState, ...changes };
+    // Two changes within one millisecond still get different times.
+    this.updatedAt = new Date(Math.max(Date.now(), this.updatedAt.getTime() + 1));
     this.changeCount++;
   }
 
@@ -93,7 +96,7 @@ export class StandInSession {
       id,
       revision: this.revision,
       dueAt: getDemoDueDate(this.definition, this.createdAt).toISOString(),
-      updatedAt: this.createdAt.toISOString(),
+      updatedAt: this.updatedAt.toISOString(),
       isClosed: this.office.isClosed,
       classGroup,
       exam,

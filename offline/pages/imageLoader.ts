@@ -42,8 +42,8 @@ export class ImageLoader {
 
   async loadSourcePhoto(page: PageKey): Promise<SourcePhoto> {
     const { model, ports } = this.context;
-    const photo = (model.shots.get(page.id) ?? model.captures.get(page.id))?.photo;
-    if (photo && (await ports.files.hasFile(photo.path))) {
+    const photo = model.shots.get(page.id)?.photo ?? (await this.findIntactPhoto(page.id));
+    if (photo) {
       this.displayedPhotos.set(page.id, photo);
       const { width, height, corners } = photo;
       return { uri: await ports.files.getUri(photo.path), width, height, corners };
@@ -68,6 +68,13 @@ export class ImageLoader {
       throw new OperationError("page_changed", `The photo of page ${page.id} was evicted`);
     }
     return { bytes: await readImageFile({ files, path: photo.path }), photo };
+  }
+
+  /** The photo of a rendered page has no backup, so a power loss may have damaged it. */
+  private async findIntactPhoto(captureId: string): Promise<StoredPhoto | null> {
+    const { photo, photoSha256 } = this.context.model.captures.get(captureId) ?? {};
+    if (!photo || !photoSha256) return null;
+    return (await this.context.device.backups.isFileIntact(photo.path, photoSha256)) ? photo : null;
   }
 
   private async locateImage(page: PageKey, size: ImageSize): Promise<FileLocation> {

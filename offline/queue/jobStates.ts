@@ -18,6 +18,7 @@ export function createJob(id: string, subject: JobSubject, payload: JobPayload):
     attempts: 0,
     lastError: null,
     refusalCode: null,
+    sessionUpdatedAt: null,
     nextTryAt: null,
     remoteKey: null,
     doneAt: null,

@@ -56,7 +56,7 @@ async function uploadCapture(
   try {
     receipt = await context.sendRequest((request) => api.uploadPage(request, upload));
   } catch (error) {
-    // A power loss can truncate a file that was written just before it.
+    // The server cannot tell a file that is damaged on the phone from one damaged in transit.
     const isFileDamaged =
       error instanceof ApiError &&
       (error.code === "not_jpeg" || error.code === "hash_mismatch") &&

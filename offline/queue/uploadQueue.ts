@@ -136,7 +136,8 @@ export class UploadQueue {
     this.context.model.applyChanges({ jobs: [job] });
     this.publishProgress(job.id, 0);
 
-    const outcome = await this.attemptJob(job);
+    const sessionUpdatedAt = this.context.model.getSession(job.sessionId).remote?.updatedAt ?? null;
+    const outcome = await this.attemptJob({ ...job, sessionUpdatedAt });
     this.pendingUpdates.set(job.id, outcome);
     this.runningJobIds.delete(job.id);
     this.publishProgress(job.id, null);

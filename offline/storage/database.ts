@@ -12,9 +12,11 @@ export class Database {
   /** Configures the connection and applies each missing migration in its own transaction. */
   async migrateSchema(migrations = MIGRATIONS): Promise<void> {
     // With `synchronous = NORMAL`, a power loss could roll back a shot that was shown as saved.
+    // On iOS, only `fullfsync` makes a commit reach the flash storage.
     await this.mutex.runExclusive(() =>
       this.driver.executeScript(
-        "PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;",
+        `PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL;
+         PRAGMA synchronous = FULL; PRAGMA fullfsync = ON;`,
       ),
     );
     const [{ user_version: version }] = await this.selectRows<{ user_version: number }>(

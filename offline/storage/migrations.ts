@@ -77,6 +77,7 @@ CREATE TABLE jobs (
   attempts INTEGER NOT NULL,
   lastError TEXT,
   refusalCode TEXT,
+  sessionUpdatedAt TEXT,
   nextTryAt INTEGER,
   remoteKey TEXT,
   doneAt INTEGER,
@@ -92,6 +93,18 @@ CREATE TABLE downloads (
   downloadedAt INTEGER NOT NULL,
   PRIMARY KEY (ownerUserId, id)
 );
+
+-- Copies of the files that the system may not have flushed yet.
+CREATE TABLE file_backups (
+  path TEXT PRIMARY KEY,
+  ownerUserId TEXT NOT NULL,
+  sha256 TEXT NOT NULL,
+  bytes BLOB NOT NULL
+);
+-- A photo is far larger than its page, so its backup goes as soon as the page is stored.
+CREATE TRIGGER delete_photo_backup AFTER DELETE ON shots BEGIN
+  DELETE FROM file_backups WHERE path = OLD.photo ->> 'path';
+END;
 `;
 
 /** `PRAGMA user_version` counts the applied scripts. Append new ones; never edit a released one. */

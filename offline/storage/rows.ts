@@ -80,6 +80,8 @@ export type JobRow = JobPayload &
     attempts: number;
     lastError: string | null;
     refusalCode: string | null;
+    /** The session's `updatedAt`, as the phone knew it when the latest attempt began. */
+    sessionUpdatedAt: string | null;
     nextTryAt: number | null;
     remoteKey: string | null;
     doneAt: number | null;

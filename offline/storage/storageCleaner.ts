@@ -4,7 +4,7 @@ import { isUploadExpired, selectPhotosToEvict } from "@/rules/retention";
 
 import type { Database } from "./database";
 
-const REFERENCED_FILES_SQL = `
+export const REFERENCED_FILES_SQL = `
   SELECT photo ->> 'path' AS path FROM shots
   UNION ALL SELECT photo ->> 'path' FROM captures WHERE photo IS NOT NULL
   UNION ALL SELECT localUri FROM captures WHERE localUri IS NOT NULL

@@ -52,6 +52,7 @@ export function bindTables(ownerUserId: string) {
       attempts: "scalar",
       lastError: "scalar",
       refusalCode: "scalar",
+      sessionUpdatedAt: "scalar",
       nextTryAt: "scalar",
       remoteKey: "scalar",
       doneAt: "scalar",

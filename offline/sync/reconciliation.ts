@@ -3,13 +3,7 @@ import type { AccountContext } from "@/offline/accountContext";
 import type { AccountModel } from "@/offline/model/accountModel";
 import type { JobRow } from "@/offline/storage/rows";
 import { isUploadExpired } from "@/rules/retention";
-import { isRefusalResolved } from "@/rules/retry";
-
-/**
- * A refusal whose cause no sync has shown may have been undone between two syncs. It is resent at
- * most this often, so that a server that keeps refusing cannot cause a loop.
- */
-const UNEXPLAINED_RESEND_INTERVAL_MS = 30 * 60_000;
+import { shouldResendRefusedJob } from "@/rules/retry";
 
 export interface SessionUpdate {
   /** Null if the request covered every session. */
@@ -21,61 +15,36 @@ export interface SessionUpdate {
 interface JobSnapshot {
   failedJobs: JobRow[];
   doneJobIds: string[];
-  sessions: RemoteSession[];
 }
 
-/** Compares ended jobs with each sync's response, to find those that must be sent again. */
-export class JobReconciler {
-  private readonly unexplainedResendTimes = new Map<string, number>();
+export function takeJobSnapshot(model: AccountModel): JobSnapshot {
+  return { failedJobs: model.listFailedJobs(), doneJobIds: [...model.unsyncedJobIds] };
+}
 
-  constructor(private readonly context: AccountContext) {}
-
-  takeSnapshot(): JobSnapshot {
-    const { model } = this.context;
-    return {
-      failedJobs: model.listFailedJobs(),
-      doneJobIds: [...model.unsyncedJobIds],
-      sessions: model.listAssignedSessions(),
-    };
+/** Marks the jobs of `snapshot` as synced, and returns those that must be sent again. */
+export function reconcileJobs(
+  model: AccountModel,
+  snapshot: JobSnapshot,
+  update: SessionUpdate,
+): JobRow[] {
+  const isSynced = (id: string) => update.onlySessionId === null || update.onlySessionId === id;
+  const sessionIdsToVerify = new Set(update.changedSessionIds);
+  for (const job of snapshot.doneJobIds.flatMap((id) => model.jobs.get(id) ?? [])) {
+    if (!isSynced(job.sessionId)) continue;
+    model.unsyncedJobIds.delete(job.id);
+    sessionIdsToVerify.add(job.sessionId);
   }
 
-  selectJobsToResend(snapshot: JobSnapshot, update: SessionUpdate): JobRow[] {
-    const { model } = this.context;
-    const isSynced = (id: string) => update.onlySessionId === null || update.onlySessionId === id;
-    const sessionIdsToVerify = new Set(update.changedSessionIds);
-    for (const job of snapshot.doneJobIds.flatMap((id) => model.jobs.get(id) ?? [])) {
-      if (!isSynced(job.sessionId)) continue;
-      model.unsyncedJobIds.delete(job.id);
-      sessionIdsToVerify.add(job.sessionId);
-    }
-
-    return model
-      .listAssignedSessions()
-      .filter((session) => isSynced(session.id))
-      .flatMap((session) => [
-        ...this.selectResolvedRefusals(snapshot, session),
-        ...(sessionIdsToVerify.has(session.id) ? listJobsLostByServer(model, session) : []),
-      ]);
-  }
-
-  private selectResolvedRefusals(snapshot: JobSnapshot, session: RemoteSession): JobRow[] {
-    const { model, ports } = this.context;
-    const now = ports.clock.getWallTime();
-    const jobs: JobRow[] = [];
-    for (const job of snapshot.failedJobs) {
-      const isStillFailed = job.sessionId === session.id && job === model.jobs.get(job.id);
-      if (!isStillFailed || !isRefusalResolved(job, session)) continue;
-
-      const previousSession = snapshot.sessions.find(({ id }) => id === session.id);
-      if (previousSession && isRefusalResolved(job, previousSession)) {
-        const lastResendTime = this.unexplainedResendTimes.get(job.id) ?? -Infinity;
-        if (Math.abs(now - lastResendTime) < UNEXPLAINED_RESEND_INTERVAL_MS) continue;
-        this.unexplainedResendTimes.set(job.id, now);
-      }
-      jobs.push(job);
-    }
-    return jobs;
-  }
+  const stillFailedJobs = snapshot.failedJobs.filter((job) => job === model.jobs.get(job.id));
+  return model
+    .listAssignedSessions()
+    .filter((session) => isSynced(session.id))
+    .flatMap((session) => [
+      ...stillFailedJobs.filter(
+        (job) => job.sessionId === session.id && shouldResendRefusedJob(job, session),
+      ),
+      ...(sessionIdsToVerify.has(session.id) ? listJobsLostByServer(model, session) : []),
+    ]);
 }
 
 /** Deletes the rows of expired uploads. The cached sessions hold all that the grid needs of them. */

@@ -5,7 +5,12 @@ import { ignoreError, Mutex } from "@/offline/async";
 import type { Unsubscribe } from "@/offline/ports";
 import type { UploadQueue } from "@/offline/queue/uploadQueue";
 
-import { deleteExpiredRows, JobReconciler, type SessionUpdate } from "./reconciliation";
+import {
+  deleteExpiredRows,
+  reconcileJobs,
+  type SessionUpdate,
+  takeJobSnapshot,
+} from "./reconciliation";
 
 const POLL_INTERVAL_MS = 3_000;
 
@@ -17,17 +22,13 @@ interface Watch {
 /** Fetches sessions one request at a time, so that an older response never replaces a newer one. */
 export class SessionSync {
   private readonly mutex = new Mutex();
-  private readonly reconciler: JobReconciler;
   private readonly watches = new Map<string, Watch>();
   private queuedListSync: Promise<void> | null = null;
-  private hasDeletedExpiredRows = false;
 
   constructor(
     private readonly context: AccountContext,
     private readonly queue: UploadQueue,
-  ) {
-    this.reconciler = new JobReconciler(context);
-  }
+  ) {}
 
   /** A refresh that the teacher asked for. Only this one sets `isRefreshing`. */
   async refreshSessions(): Promise<void> {
@@ -70,7 +71,7 @@ export class SessionSync {
   private runSync(fetchUpdate: () => Promise<SessionUpdate>): Promise<void> {
     const { model, ports } = this.context;
     return this.mutex.runExclusive(async () => {
-      const snapshot = this.reconciler.takeSnapshot();
+      const snapshot = takeJobSnapshot(model);
       let update: SessionUpdate;
       try {
         update = await fetchUpdate();
@@ -81,11 +82,10 @@ export class SessionSync {
       }
       model.publishState({ syncError: null, lastSyncedAt: ports.clock.getWallTime() });
 
-      const jobsToResend = this.reconciler.selectJobsToResend(snapshot, update);
+      const jobsToResend = reconcileJobs(model, snapshot, update);
       if (jobsToResend.length > 0) {
         await this.queue.requeueJobs(jobsToResend);
-      } else if (update.onlySessionId === null && !this.hasDeletedExpiredRows) {
-        this.hasDeletedExpiredRows = true;
+      } else if (update.onlySessionId === null) {
         await deleteExpiredRows(this.context).catch(ignoreError);
       }
     });

@@ -56,6 +56,13 @@ describe("the clean-up", () => {
     expect(await phone.account.images.loadImageUri(page, "full")).toContain(`full/${page.id}`);
   });
 
+  test("deletes expired rows although the app is never relaunched", async ({ phone }) => {
+    await phone.capturePage(1);
+    phone.shiftWallClock(8 * DAY_MS);
+    await phone.advanceTime(30_000);
+    expect(phone.selectRows("SELECT id FROM captures UNION SELECT id FROM jobs")).toEqual([]);
+  });
+
   test("finishes deleting an orphan before a render reuses its path", async ({ phone }) => {
     await phone.setOnline(false);
     await phone.advanceTime(1_890);

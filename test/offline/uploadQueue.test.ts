@@ -1,4 +1,4 @@
-import { describe, expect } from "vitest";
+import { describe, expect, vi } from "vitest";
 
 import { AMPLE_FREE_BYTES } from "@/dev/standins/phone/memoryStores";
 import { createRefusal } from "@/dev/standins/standInApi";
@@ -151,17 +151,35 @@ describe.for([
     await phone.advanceTime(30_000);
     expect(school.listActivePages()).toEqual(["1: page 1"]);
   });
+
+  test("goes although no sync saw the cause before it was undone", async ({ phone, school }) => {
+    const originalState = school.session.office;
+    school.session.updateOfficeState(officeChange);
+    vi.spyOn(phone.api, "listSessions").mockRejectedValueOnce(NETWORK_ERROR);
+    await phone.capturePage(1);
+    school.session.updateOfficeState(originalState);
+    await phone.restartApp();
+    expect(school.listActivePages()).toEqual(["1: page 1"]);
+  });
 });
 
-test("a refusal that the session list contradicts does not cause a loop", async ({
+test('"Session closed" is not retried while the office changes nothing', async ({
   phone,
   school,
 }) => {
   school.api.setUploadBehavior({ outcome: "refuse" });
   await phone.capturePage(1);
-  await phone.advanceTime(10 * MINUTE_MS);
+  await phone.restartApp();
+  await phone.advanceTime(40 * MINUTE_MS);
   expect(phone.jobs).toMatchObject([{ state: "failed", lastError: "Session closed" }]);
-  expect(phone.uploadPage).toHaveBeenCalledTimes(2);
+  expect(phone.uploadPage).toHaveBeenCalledOnce();
+});
+
+test("a refusal that the roster contradicts does not cause an endless loop", async ({ phone }) => {
+  phone.uploadPage.mockRejectedValue(createRefusal("student_not_in_class"));
+  await phone.capturePage(1);
+  await phone.advanceTime(300 * MINUTE_MS);
+  expect(phone.uploadPage).toHaveBeenCalledTimes(8);
 });
 
 describe.for([
@@ -179,10 +197,10 @@ describe.for([
   });
 
   test("stops counting as unsent once it is retaken", async ({ phone }) => {
-    const { id } = await phone.saveShot(1);
+    const { id } = await phone.saveShot(1, { marker: null });
     damageFile(phone.hardware.files.contents, `photos/${id}.jpg`);
-    await phone.restartApp();
-    await phone.advanceTime(MINUTE_MS);
+    await phone.account.shots.answerShot(id, { kind: "set_page_no", pageNo: 1 });
+    await phone.advanceTime(2 * MINUTE_MS);
     expect(phone.state.queue.unsentPageCount).toBe(1);
 
     await phone.capturePage(1, { label: "new", intent: { kind: "retake", pageId: id } });

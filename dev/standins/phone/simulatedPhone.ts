@@ -4,7 +4,13 @@ import path from "node:path";
 
 import type { SheafApi } from "@/offline/api";
 import { createSheafClient } from "@/offline/client";
-import type { OfflinePorts, SignInBrowser, SqlDriver, Unsubscribe } from "@/offline/ports";
+import type {
+  FileStore,
+  OfflinePorts,
+  SignInBrowser,
+  SqlDriver,
+  Unsubscribe,
+} from "@/offline/ports";
 import type { SheafClient } from "@/offline/types";
 
 import { labelledPageReader } from "./labelledImages";
@@ -31,6 +37,8 @@ export interface LaunchOptions {
 }
 
 const WRITE_STATEMENT_PATTERN = /^\s*(INSERT|UPDATE|DELETE|REPLACE|CREATE|COMMIT)/;
+/** How long the system keeps a written file only in memory. */
+const FLUSH_DELAY_MS = 60_000;
 
 /** The hardware of a phone, which outlives the app's launches. Its database is a real SQLite file. */
 export class SimulatedPhone {
@@ -46,6 +54,7 @@ export class SimulatedPhone {
   private isOnline = true;
   private readonly networkListeners = new Set<(isOnline: boolean) => void>();
   private readonly lifecycleListeners = new Set<(isForeground: boolean) => void>();
+  private readonly writeTimes = new Map<string, number>();
   private launch: { closeDatabase?(): void } | null = null;
 
   /** Kills a running app, and returns a new client that is not yet started. */
@@ -63,7 +72,7 @@ export class SimulatedPhone {
         launch.closeDatabase = close;
         return this.interceptPort("database", this.attachDriverToDisk(driver), isAlive);
       },
-      files: this.interceptPort("files", this.files, isAlive),
+      files: this.interceptPort("files", this.recordWriteTimes(this.files), isAlive),
       cacheFiles: this.interceptPort("cacheFiles", this.cacheFiles, isAlive),
       secrets: this.interceptPort("secrets", this.secrets, isAlive),
       pageReader: this.interceptPort("pageReader", labelledPageReader, isAlive),
@@ -95,6 +104,18 @@ export class SimulatedPhone {
     this.clock.cancelAllTimers();
     this.networkListeners.clear();
     this.lifecycleListeners.clear();
+  }
+
+  /** Kills the app, and truncates the files that the system has not flushed yet. */
+  cutPower(): void {
+    this.killApp();
+    for (const [filePath, writeTime] of this.writeTimes) {
+      const bytes = this.files.contents.get(filePath);
+      if (bytes && this.clock.getMonotonicTime() - writeTime < FLUSH_DELAY_MS) {
+        this.files.contents.set(filePath, bytes.subarray(0, Math.floor(bytes.length / 2)));
+      }
+    }
+    this.writeTimes.clear();
   }
 
   setOnline(isOnline: boolean): void {
@@ -132,6 +153,16 @@ export class SimulatedPhone {
       },
     ]);
     return Object.fromEntries(interceptedMethods) as Port;
+  }
+
+  private recordWriteTimes(files: FileStore): FileStore {
+    return {
+      ...files,
+      writeFile: (filePath, bytes) => {
+        this.writeTimes.set(filePath, this.clock.getMonotonicTime());
+        return files.writeFile(filePath, bytes);
+      },
+    };
   }
 
   /** Fails writes on a full disk. Skips fsync, which is slow and makes no difference to a kill. */
