@@ -2,6 +2,7 @@ import { addEventListener, configure } from "@react-native-community/netinfo";
 import axios from "axios";
 
 import { systemClock } from "./clock";
+import { appLifecycle } from "./lifecycle";
 import { createReachabilityMonitor, type ReachabilityMonitor } from "./reachability";
 
 /** The ping shares a slow link with two uploads. */
@@ -19,6 +20,7 @@ export function createNetworkMonitor(pingServer: () => Promise<boolean>): Reacha
 
   return createReachabilityMonitor({
     clock: systemClock,
+    lifecycle: appLifecycle,
     subscribeToLink: (listener) =>
       addEventListener((state) => listener(state.isConnected !== false)),
     pingServer,

@@ -1,10 +1,11 @@
-import type { Clock, NetworkMonitor, Unsubscribe } from "@/offline/ports";
+import type { AppLifecycle, Clock, NetworkMonitor, Unsubscribe } from "@/offline/ports";
 
 const OFFLINE_PING_INTERVAL_MS = 5_000;
 const ONLINE_PING_INTERVAL_MS = 60_000;
 
 export interface ReachabilitySources {
   clock: Pick<Clock, "startTimer">;
+  lifecycle: AppLifecycle;
   /** Reports whether the phone has any network link: once at first, then on every change. */
   subscribeToLink(listener: (hasLink: boolean) => void): Unsubscribe;
   /** Resolves to whether the server answered. Never rejects. */
@@ -33,21 +34,30 @@ export function createReachabilityMonitor(sources: ReachabilitySources): Reachab
 
     if (hasLink) {
       const intervalMs = isReachable ? ONLINE_PING_INTERVAL_MS : OFFLINE_PING_INTERVAL_MS;
-      cancelTimer = sources.clock.startTimer(() => void refreshState(), intervalMs);
+      cancelTimer = sources.clock.startTimer(() => void startCheck(), intervalMs);
     }
     if (isReachable === isOnline) return;
     isOnline = isReachable;
     for (const listener of listeners) listener(isReachable);
   }
 
-  function refreshState(): Promise<void> {
+  function startCheck(): Promise<void> {
     latestCheck = runCheck();
     return latestCheck;
   }
 
+  function refreshState(): Promise<void> {
+    // iOS reports no link change to an app in the background, so `hasLink` may be stale.
+    hasLink = true;
+    return startCheck();
+  }
+
   sources.subscribeToLink((isLinkUp) => {
     hasLink = isLinkUp;
-    void refreshState();
+    void startCheck();
+  });
+  sources.lifecycle.subscribe((isForeground) => {
+    if (isForeground) void refreshState();
   });
 
   return {

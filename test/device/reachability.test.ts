@@ -8,7 +8,14 @@ afterEach(() => void vi.useRealTimers());
 
 function createMonitor(pingServer: () => Promise<boolean>) {
   let reportLink: (hasLink: boolean) => void;
+  let reportLifecycle: (isForeground: boolean) => void = () => {};
   const monitor = createReachabilityMonitor({
+    lifecycle: {
+      subscribe(listener) {
+        reportLifecycle = listener;
+        return () => {};
+      },
+    },
     clock: systemClock,
     pingServer,
     subscribeToLink(listener) {
@@ -23,7 +30,11 @@ function createMonitor(pingServer: () => Promise<boolean>) {
     reportLink(hasLink);
     await vi.advanceTimersByTimeAsync(0);
   }
-  return { monitor, states, setLink };
+  async function enterForeground() {
+    reportLifecycle(true);
+    await vi.advanceTimersByTimeAsync(0);
+  }
+  return { monitor, states, setLink, enterForeground };
 }
 
 test("reports offline without a ping when there is no link", async () => {
@@ -74,6 +85,24 @@ test("refreshState reports the new state without waiting for a timer", async () 
   await setLink(true);
 
   await monitor.refreshState();
+
+  expect(states).toEqual([false, true]);
+});
+
+test("refreshState reports online if the link returned without an event", async () => {
+  const { monitor, states, setLink } = createMonitor(async () => true);
+  await setLink(false);
+
+  await monitor.refreshState();
+
+  expect(states).toEqual([false, true]);
+});
+
+test("reports online on entering the foreground if the link returned without an event", async () => {
+  const { states, setLink, enterForeground } = createMonitor(async () => true);
+  await setLink(false);
+
+  await enterForeground();
 
   expect(states).toEqual([false, true]);
 });
