@@ -13,9 +13,18 @@ export interface RankerWeights {
 /** Outputs below `minOutput` are raised to it, so 0 gives a rectified linear layer. */
 export function applyLayer(layer: Layer, inputs: number[], minOutput: number): number[] {
   const inputCount = inputs.length;
+  // Many features and rectified outputs are zero.
+  const activeIndices: number[] = [];
+  for (let index = 0; index < inputCount; index++) {
+    if (inputs[index] !== 0) activeIndices.push(index);
+  }
+  const activeCount = activeIndices.length;
   return layer.map((weights) => {
     let sum = weights[inputCount];
-    for (let index = 0; index < inputCount; index++) sum += weights[index] * inputs[index];
+    for (let position = 0; position < activeCount; position++) {
+      const index = activeIndices[position];
+      sum += weights[index] * inputs[index];
+    }
     return sum > minOutput ? sum : minOutput;
   });
 }

@@ -12,5 +12,5 @@ export interface SearchLimits {
 export const SEARCH_LIMITS: Record<OutlineEffort, SearchLimits> = {
   preview: { stepsPerScanline: 7, segmentCount: 70, linesPerDirection: 6, proposalCount: 24 },
   // On 300 generated scenes, 11 lines per direction recovered only one more page than 8 did.
-  shot: { stepsPerScanline: 4, segmentCount: 160, linesPerDirection: 9, proposalCount: 80 },
+  shot: { stepsPerScanline: 5, segmentCount: 120, linesPerDirection: 8, proposalCount: 56 },
 };
