@@ -10,16 +10,19 @@ export const MAX_CAPTURE_IDS = 1000;
 const sha256Schema = z.string().regex(/^[0-9a-f]{64}$/);
 const captureIdsSchema = z.array(z.uuid()).max(MAX_CAPTURE_IDS);
 
-/** Name of the multipart part that holds the JPEG. */
+/** The name that the app gives the JPEG's multipart part. The server accepts any. */
 export const PAGE_FILE_PART = "file";
 
 /**
  * The other parts of `POST /sessions/:sessionId/students/:studentId/pages`, after decoding.
- * On the wire, arrays are JSON and null is an empty or absent part.
+ * The app sends arrays as JSON and null as an empty part. docs/api.md lists the other encodings.
  */
 export const pageUploadSchema = z.object({
   pageNo: z.number().int(),
-  sha256: sha256Schema,
+  sha256: z
+    .string()
+    .regex(/^[0-9a-fA-F]{64}$/)
+    .toLowerCase(),
   paperCodeRead: z.string().regex(PAPER_CODE_PATTERN).nullable(),
   flags: z.array(z.enum(PAGE_FLAGS)).max(PAGE_FLAGS.length),
   captureId: z.uuid().optional(),

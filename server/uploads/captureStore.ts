@@ -101,13 +101,18 @@ export function createUploadCommitter({ db, storage }: ServerPorts) {
   return async function commitUpload(upload: StoredUpload): Promise<Receipt> {
     const { target, fields, storageKey } = upload;
     let receipt: Receipt | null = null;
+    let isInsertPending = false;
     try {
       if (fields.captureId === undefined) receipt = await findReceipt(db, target, fields);
-      receipt ??= (await insertCapture(upload)) ?? (await findReceipt(db, target, fields));
+      isInsertPending = true;
+      receipt ??= await insertCapture(upload);
+      isInsertPending = false;
+      receipt ??= await findReceipt(db, target, fields);
       if (!receipt) throw new RefusalError("capture_conflict");
     } catch (error) {
       // The insert may have committed although its response was lost.
-      if (!(error instanceof UnknownOutcomeError)) await storage.delete(storageKey);
+      const mayHaveRow = isInsertPending && error instanceof UnknownOutcomeError;
+      if (!mayHaveRow) await storage.delete(storageKey);
       throw error;
     }
 

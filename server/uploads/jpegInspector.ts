@@ -11,7 +11,7 @@ const START_OF_SCAN = 0xda;
 /** Baseline, extended and progressive: the frame types that browsers and PDF readers decode. */
 const START_OF_FRAME_CODES = [0xc0, 0xc1, 0xc2];
 const END_MARKER = Buffer.from([MARKER_PREFIX, END_OF_IMAGE]);
-/** Marker, length, precision, height and width. In a complete file, every segment start has these many bytes after it. */
+/** A frame header up to its width. A complete file has this many bytes from any segment's start. */
 const LOOKAHEAD_BYTES = 9;
 
 /**

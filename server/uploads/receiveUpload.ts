@@ -6,7 +6,7 @@ import { MAX_PAGE_BYTES, MAX_PAGE_PIXELS, PAGE_FILE_PART, type PageUpload } from
 import { RefusalError } from "@/server/http/errors";
 
 import { type ImageDimensions, JpegInspector } from "./jpegInspector";
-import { parseUploadFields } from "./uploadFields";
+import { parseUploadFields, type TextPart } from "./uploadFields";
 
 export const MULTIPART_LIMITS = {
   parts: 16,
@@ -56,20 +56,12 @@ async function* readParts(request: FastifyRequest): AsyncGenerator<Buffer, Recei
   // The parser would wait forever for a request that closed while it was being authorised.
   if (request.raw.destroyed) throw new RefusalError("invalid_request", "The connection closed");
 
-  const textParts = new Map<string, unknown>();
+  const textParts: TextPart[] = [];
   let image: ReceivedImage | undefined;
   try {
     for await (const part of request.parts()) {
-      if (part.type === "field" && !textParts.has(part.fieldname)) {
-        textParts.set(part.fieldname, part.value);
-      } else if (part.type === "file" && part.fieldname === PAGE_FILE_PART) {
-        image = yield* inspectImage(part.file);
-      } else {
-        throw new RefusalError(
-          "invalid_request",
-          `Part "${part.fieldname}" is repeated or unexpected`,
-        );
-      }
+      if (part.type === "field") textParts.push(part);
+      else image = yield* inspectImage(part.file);
     }
   } catch (error) {
     if (error instanceof RefusalError) throw error;

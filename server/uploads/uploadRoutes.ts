@@ -16,6 +16,7 @@ import { createSessionAuthorizer, studentParamsSchema } from "@/server/sessions/
 
 import { createUploadCommitter, findReceipt } from "./captureStore";
 import { MULTIPART_LIMITS, receiveUpload } from "./receiveUpload";
+import { isFilePart } from "./uploadFields";
 
 /** The handler validates the body while streaming it, so its schema is added for OpenAPI only. */
 const documentMultipartBody: SwaggerTransform = (route) => {
@@ -35,7 +36,7 @@ export const uploadRoutes: FastifyPluginAsyncZod<{ ports: ServerPorts }> = async
   const { db, storage } = ports;
   const authorizeSession = createSessionAuthorizer(db);
   const commitUpload = createUploadCommitter(ports);
-  await app.register(multipart, { limits: MULTIPART_LIMITS });
+  await app.register(multipart, { limits: MULTIPART_LIMITS, isPartAFile: isFilePart });
 
   app.post(
     "/sessions/:sessionId/students/:studentId/pages",

@@ -128,6 +128,62 @@ describe("a valid upload", () => {
   );
 });
 
+describe("an upload from a plain client", () => {
+  /** Sends `textParts`, given as a query string, with a hash and the JPEG. Returns the stored page. */
+  async function uploadParts(textParts: string, filePartName = "file") {
+    const form = new FormData();
+    form.append(filePartName, new Blob([jpeg]), "page.jpg");
+    for (const [name, value] of new URLSearchParams(textParts)) form.append(name, value);
+    if (!form.has("pageNo")) form.append("pageNo", "1");
+    if (!form.has("sha256")) form.append("sha256", computeSha256(jpeg));
+
+    expect((await postBody(form)).body).toHaveProperty("remoteKey");
+    return (await client.getStudent()).pages[0];
+  }
+
+  it.each(["image", "jpeg", "page"])("may name its file part %s", async (filePartName) => {
+    expect((await uploadParts("", filePartName)).sha256).toBe(computeSha256(jpeg));
+  });
+
+  it("may omit the file name", async () => {
+    const encoded = new Response(buildUploadForm(jpeg));
+    const text = Buffer.from(await encoded.arrayBuffer()).toString("latin1");
+    const body = Buffer.from(text.replace('; filename="page.jpg"', ""), "latin1");
+    expect((await postBody(body, encoded.headers)).body.sha256).toBe(computeSha256(jpeg));
+  });
+
+  it.each(["", "null"])("may send %j for an absent value", async (value) => {
+    const page = await uploadParts(`paperCodeRead=${value}&flags=${value}&bookletId=${value}`);
+    expect(page).toMatchObject({ paperCodeRead: null, flags: [], bookletId: null });
+  });
+
+  it.each([
+    'flags=["wrong_paper","manual_page"]',
+    "flags=wrong_paper, manual_page",
+    "flags=wrong_paper&flags=manual_page",
+    "flags[]=wrong_paper&flags[]=manual_page",
+    "flags[0]=wrong_paper&flags[1]=manual_page",
+  ])("may send %s", async (textParts) => {
+    expect((await uploadParts(textParts)).flags).toEqual(["wrong_paper", "manual_page"]);
+  });
+
+  it("may send its flags as a JSON blob", async () => {
+    const form = buildUploadForm(jpeg);
+    form.set("flags", new Blob(['["wrong_paper"]'], { type: "application/json" }));
+    await postBody(form);
+    expect((await client.getStudent()).pages).toMatchObject([{ flags: ["wrong_paper"] }]);
+  });
+
+  it("may write its hash in upper case", async () => {
+    const sha256 = computeSha256(jpeg);
+    expect((await uploadParts(`sha256=${sha256.toUpperCase()}`)).sha256).toBe(sha256);
+  });
+
+  it("may pad its page number", async () => {
+    expect((await uploadParts("pageNo=04")).pageNo).toBe(4);
+  });
+});
+
 describe("a repeated upload", () => {
   it.each([
     ["a capture id", randomUUID()],
@@ -218,6 +274,12 @@ describe("a refused upload stores nothing", () => {
   it("no file", async () => {
     const form = buildUploadForm(jpeg);
     form.delete("file");
+    await expectRefusal(await postBody(form), "invalid_request");
+  });
+
+  it("two page numbers", async () => {
+    const form = buildUploadForm(jpeg);
+    form.append("pageNo", "2");
     await expectRefusal(await postBody(form), "invalid_request");
   });
 
