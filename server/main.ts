@@ -10,9 +10,13 @@ import { createSmtpMailer } from "./mail/smtpMailer";
 import type { ServerPorts } from "./ports";
 import type { MediaStorage } from "./storage/mediaStorage";
 import { openStorage, type StorageSettings } from "./storage/openStorage";
+import { watchStorage } from "./storage/watchStorage";
 
 const CLEANUP_INTERVAL_MS = 15 * 60 * 1000;
 const SHUTDOWN_TIMEOUT_MS = 2 * 60 * 1000;
+const DATABASE_SILENCE_TIMEOUT_MS = 3000;
+/** Longer, because a healthy disk can pause for seconds while it commits its journal. */
+const STORAGE_SILENCE_TIMEOUT_MS = 5000;
 
 /** Uses its own pool, because a migration, or the wait for another instance's, has no time limit. */
 async function runMigrations(databaseUrl: string): Promise<void> {
@@ -28,7 +32,7 @@ async function runMigrations(databaseUrl: string): Promise<void> {
 
 async function openCheckedStorage(settings: StorageSettings): Promise<MediaStorage> {
   try {
-    const storage = await openStorage(settings);
+    const storage = watchStorage(await openStorage(settings), STORAGE_SILENCE_TIMEOUT_MS);
     await storage.checkHealth();
     return storage;
   } catch (cause) {
@@ -55,17 +59,28 @@ runCommand(async () => {
   const config = readConfig();
   await runMigrations(config.databaseUrl);
 
+  const mailer = createSmtpMailer(config.smtp);
   const ports: ServerPorts = {
-    db: openDatabase(config.databaseUrl, { poolSize: config.databasePoolSize }),
+    db: openDatabase(config.databaseUrl, {
+      poolSize: config.databasePoolSize,
+      silenceTimeoutMs: DATABASE_SILENCE_TIMEOUT_MS,
+    }),
     storage: await openCheckedStorage(config.storage),
-    mailer: createSmtpMailer(config.smtp),
+    mailer,
     settings: config.settings,
     log: { level: config.logLevel, stream: process.stdout },
   };
   const app = buildServer(ports);
   scheduleCleanup(app, ports);
+  await app.ready();
   const stopSignal = waitForStopSignal();
-  await app.listen({ host: config.host, port: config.port });
+  await app.listen({ host: config.host, port: config.port }).catch((cause: unknown) => {
+    throw new Error("Cannot listen on HOST and PORT", { cause });
+  });
+  // Not fatal: phones that are signed in need no mail.
+  mailer.checkHealth().catch((error: unknown) => {
+    app.log.error({ err: error }, "cannot use the mail server at SMTP_URL");
+  });
 
   app.log.info({ signal: await stopSignal }, "finishing requests in flight");
   setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS).unref();

@@ -9,6 +9,7 @@ import { type DatabaseOptions, openDatabase } from "@/server/db/openDatabase";
 import { createSmtpMailer } from "@/server/mail/smtpMailer";
 import type { ServerPorts, ServerSettings } from "@/server/ports";
 import { openDiskStorage } from "@/server/storage/diskStorage";
+import { watchStorage } from "@/server/storage/watchStorage";
 
 export interface LocalServerOptions extends Partial<ServerSettings> {
   databaseUrl: string;
@@ -45,7 +46,7 @@ export async function startLocalServer(options: LocalServerOptions): Promise<Loc
     await migrateDatabase(db);
     const ports: ServerPorts = {
       db,
-      storage: await openDiskStorage(mediaDirectory),
+      storage: watchStorage(await openDiskStorage(mediaDirectory), TIMEOUT_MS),
       mailer: createSmtpMailer({
         url: smtpUrl,
         from: "Sheaf <sign-in@sheaf.example>",

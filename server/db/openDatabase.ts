@@ -2,6 +2,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPoolClient } fro
 import { DatabaseError, Pool } from "pg";
 
 import { UnavailableError, UnknownOutcomeError } from "@/server/unavailableError";
+import { createWatchdog, type Watch } from "@/server/watchdog";
 
 import type { Database, Tables } from "./tables";
 
@@ -10,6 +11,8 @@ export interface DatabaseOptions {
   connectTimeoutMs?: number;
   /** 0 disables the timeout, as migrations and commands need. */
   queryTimeoutMs?: number;
+  /** Fails every waiting query once the database has answered none for this long. Off if absent. */
+  silenceTimeoutMs?: number;
 }
 
 // SQLSTATE classes: connection, resources, operator intervention, system; and a read-only standby.
@@ -20,8 +23,11 @@ function isOutage(error: unknown): boolean {
 }
 
 /** Returns a client that reports outages as `UnavailableError` and is discarded after one. */
-async function acquireClient(pool: Pool): Promise<PostgresPoolClient> {
-  const client = await pool.connect().catch((error: unknown) => {
+async function acquireClient(pool: Pool, watch: Watch): Promise<PostgresPoolClient> {
+  const connection = pool.connect();
+  const client = await watch(connection).catch((error: unknown) => {
+    // A connection that opens after the watchdog has fired goes back to the pool.
+    connection.then((lateClient) => lateClient.release()).catch(() => {});
     throw new UnavailableError("database", error);
   });
   let outage: UnavailableError | undefined;
@@ -30,7 +36,7 @@ async function acquireClient(pool: Pool): Promise<PostgresPoolClient> {
     // A rollback on a dead connection would wait for a second timeout.
     if (outage) throw outage;
     try {
-      return await client.query(text, values);
+      return await watch(client.query(text, values));
     } catch (error) {
       if (isOutage(error)) outage = new UnknownOutcomeError("database", error);
       throw outage ?? error;
@@ -46,7 +52,12 @@ async function acquireClient(pool: Pool): Promise<PostgresPoolClient> {
 
 /** Connects lazily. Call `destroy()` on the result to close the pool. */
 export function openDatabase(databaseUrl: string, options: DatabaseOptions = {}): Database {
-  const { poolSize = 10, connectTimeoutMs = 5000, queryTimeoutMs = 10_000 } = options;
+  const {
+    poolSize = 10,
+    connectTimeoutMs = 5000,
+    queryTimeoutMs = 10_000,
+    silenceTimeoutMs,
+  } = options;
   const pool = new Pool({
     connectionString: databaseUrl,
     max: poolSize,
@@ -59,9 +70,14 @@ export function openDatabase(databaseUrl: string, options: DatabaseOptions = {})
   pool.on("error", () => {});
   pool.on("connect", (client) => client.on("error", () => {}));
 
+  const probe = () => pool.query("select 1");
+  const watch: Watch = silenceTimeoutMs
+    ? createWatchdog({ dependency: "database", probe, silenceTimeoutMs })
+    : (operation) => operation;
+
   return new Kysely<Tables>({
     dialect: new PostgresDialect({
-      pool: { connect: () => acquireClient(pool), end: () => pool.end() },
+      pool: { connect: () => acquireClient(pool, watch), end: () => pool.end() },
     }),
     plugins: [new CamelCasePlugin()],
   });

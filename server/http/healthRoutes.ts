@@ -16,6 +16,18 @@ export const healthRoutes: FastifyPluginAsyncZod<{ ports: ServerPorts }> = async
   app,
   { ports },
 ) => {
+  // Anyone may call /ready, and each check syncs a file, so parallel requests share one.
+  let pendingCheck: Promise<unknown> | undefined;
+  function checkDependencies() {
+    pendingCheck ??= Promise.all([
+      sql`select 1`.execute(ports.db),
+      ports.storage.checkHealth(),
+    ]).finally(() => {
+      pendingCheck = undefined;
+    });
+    return pendingCheck;
+  }
+
   app.get(
     "/ping",
     {
@@ -53,7 +65,7 @@ export const healthRoutes: FastifyPluginAsyncZod<{ ports: ServerPorts }> = async
       },
     },
     async () => {
-      await Promise.all([sql`select 1`.execute(ports.db), ports.storage.checkHealth()]);
+      await checkDependencies();
       return OK;
     },
   );

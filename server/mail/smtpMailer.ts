@@ -16,7 +16,19 @@ interface SmtpError {
   responseCode?: number;
 }
 
-export function createSmtpMailer({ url, from, timeoutMs = 5000 }: SmtpSettings): Mailer {
+export interface SmtpMailer extends Mailer {
+  /** Connects and authenticates without sending a message. */
+  checkHealth(): Promise<void>;
+}
+
+/** Drops the original message, which may quote the recipient and so must not reach the logs. */
+function throwMailError({ code, command, responseCode = 0 }: SmtpError): never {
+  const summary = `SMTP ${command} failed with ${code} (response code ${responseCode})`;
+  if (command === "RCPT TO" && responseCode >= 500) throw new RecipientRejectedError(summary);
+  throw new UnavailableError("mail", new Error(summary));
+}
+
+export function createSmtpMailer({ url, from, timeoutMs = 5000 }: SmtpSettings): SmtpMailer {
   const transport = createTransport({
     url,
     dnsTimeout: timeoutMs,
@@ -27,15 +39,13 @@ export function createSmtpMailer({ url, from, timeoutMs = 5000 }: SmtpSettings):
 
   return {
     async send({ to, subject, text }) {
-      try {
-        await transport.sendMail({ from, to: { name: "", address: to }, subject, text });
-      } catch (error) {
-        // The original message may quote the recipient, which must not reach the logs.
-        const { code, command, responseCode = 0 } = error as SmtpError;
-        const summary = `SMTP ${command} failed with ${code} (response code ${responseCode})`;
-        if (command === "RCPT TO" && responseCode >= 500) throw new RecipientRejectedError(summary);
-        throw new UnavailableError("mail", new Error(summary));
-      }
+      await transport
+        .sendMail({ from, to: { name: "", address: to }, subject, text })
+        .catch(throwMailError);
+    },
+
+    async checkHealth() {
+      await transport.verify().catch(throwMailError);
     },
   };
 }

@@ -110,7 +110,7 @@ export async function openDiskStorage(rootDirectory: string): Promise<MediaStora
 
     async checkHealth() {
       const probePath = path.join(stagingDirectory, randomUUID());
-      await writeFile(probePath, "probe")
+      await writeFile(probePath, "probe", { flush: true })
         .finally(() => rm(probePath, { force: true }))
         .catch(throwStorageUnavailable);
     },

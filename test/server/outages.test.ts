@@ -9,6 +9,7 @@ import { createSmtpMailer } from "@/server/mail/smtpMailer";
 import { UnavailableError } from "@/server/unavailableError";
 import {
   buildUploadForm,
+  computeSha256,
   countFiles,
   createJpeg,
   createTeacherClient,
@@ -35,12 +36,18 @@ beforeAll(async () => {
     databaseUrl: databaseProxy.url,
     smtpUrl: smtpProxy.url,
     mediaDirectory: services.mediaDirectory,
-    databaseOptions: { connectTimeoutMs: 3000, queryTimeoutMs: 3000 },
+    // Only the watchdog can end a wait on a silent connection.
+    databaseOptions: {
+      poolSize: 4,
+      connectTimeoutMs: 0,
+      queryTimeoutMs: 0,
+      silenceTimeoutMs: 3000,
+    },
   });
 });
 afterAll(async () => {
-  await server.stop();
   databaseProxy.stop();
+  await server.stop();
   smtpProxy.stop();
   await services.stop();
 });
@@ -89,7 +96,9 @@ describe("without PostgreSQL", () => {
     expect(await upload.finish()).toMatchObject(UNAVAILABLE);
     expect(await countFiles(services.mediaDirectory)).toBe(fileCount);
   });
+});
 
+describe("when PostgreSQL's reply is lost", () => {
   it("keeps the bytes of a row whose commit was never acknowledged", async () => {
     const captureId = randomUUID();
     const jpeg = await createJpeg();
@@ -99,6 +108,15 @@ describe("without PostgreSQL", () => {
 
     const { body: receipt } = await client.uploadPage({ captureId }, jpeg);
     expect(await services.storage.read(receipt.remoteKey)).toEqual(jpeg);
+  });
+
+  it("keeps no file if the lost reply was to a lookup", async () => {
+    const fileCount = await countFiles(services.mediaDirectory);
+    const jpeg = await createJpeg();
+    databaseProxy.loseResponseTo(computeSha256(jpeg));
+
+    expect(await client.uploadPage({ captureId: undefined }, jpeg)).toMatchObject(UNAVAILABLE);
+    expect(await countFiles(services.mediaDirectory)).toBe(fileCount);
   });
 });
 

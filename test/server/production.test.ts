@@ -8,7 +8,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 
 import { generate as generateCertificate } from "selfsigned";
-import { afterEach, beforeAll, beforeEach, describe, expect, it, onTestFinished } from "vitest";
+import { beforeAll, beforeEach, describe, expect, it, onTestFinished } from "vitest";
 
 import { createOfficeClient } from "@/dev/office/officeClient";
 import { createTemporaryDatabase } from "@/dev/services/postgres";
@@ -33,20 +33,27 @@ import {
 } from "@/test/support/apiClient";
 import { startPartialUpload } from "@/test/support/partialUpload";
 import { openSignIn } from "@/test/support/signInForms";
+import { startTcpProxy } from "@/test/support/tcpProxy";
 
 const POLL_OPTIONS = { timeout: 20_000 };
 let services: TestServer;
 let client: TeacherClient;
 
 beforeAll(buildProductionBundle);
-beforeEach(async () => {
+
+/** Returns its teardown, which Vitest runs after the hook's scope. */
+async function startServices() {
   services = await startTestServer();
   client = await createTeacherClient(services);
-});
-afterEach(() => services.stop());
+  return services.stop;
+}
 
 async function startInstance(settings = {}) {
-  const instance = await spawnServer({ ...buildEnvironment(services), ...settings });
+  const instance = await spawnServer({
+    ...buildEnvironment(services),
+    DATABASE_POOL_SIZE: "2",
+    ...settings,
+  });
   onTestFinished(async () => void (await instance.stop("SIGKILL")));
   return instance;
 }
@@ -64,6 +71,8 @@ function runScript(name: string, args: string[] = [], settings = {}) {
 }
 
 describe("npm start", () => {
+  beforeAll(startServices);
+
   it("exits and names a malformed setting", async () => {
     expect(await runScript("main.js", [], { SMTP_URL: "mail" })).toMatchObject({
       exitCode: 1,
@@ -78,6 +87,15 @@ describe("npm start", () => {
       exitCode: 1,
       stderr: expect.stringMatching(/DATABASE_URL.*_missing/),
     });
+  });
+
+  it("starts, and names the setting, when the mail server does not answer", async () => {
+    const smtpProxy = await startTcpProxy(services.mailbox.smtpUrl);
+    onTestFinished(smtpProxy.stop);
+    smtpProxy.setMode("reset");
+
+    const { logLines } = await startInstance({ SMTP_URL: smtpProxy.url });
+    await expect.poll(() => logLines.join(), POLL_OPTIONS).toContain("SMTP_URL");
   });
 
   it("migrates an empty database when two instances start together", async () => {
@@ -166,6 +184,8 @@ describe("npm start", () => {
 });
 
 describe("npm run verify", () => {
+  beforeEach(startServices);
+
   const uploadObject = async (jpeg?: Buffer): Promise<string> =>
     (await client.uploadPage({}, jpeg)).body.remoteKey;
   const getObjectPath = (key: string) => path.join(services.mediaDirectory, key);

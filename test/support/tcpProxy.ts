@@ -24,7 +24,8 @@ export async function startTcpProxy(targetUrl: string, defaultPort?: number) {
       if (mode === "forward") upstream.write(data);
     });
     upstream.on("data", (data) => {
-      if (mode === "forward" && !isResponseLost) client.write(data);
+      if (isResponseLost) client.destroy();
+      else if (mode === "forward") client.write(data);
     });
     for (const [socket, peer] of [
       [client, upstream],
@@ -51,7 +52,7 @@ export async function startTcpProxy(targetUrl: string, defaultPort?: number) {
   return {
     url: url.href,
     setMode,
-    /** Forwards the next request that contains `text`, and discards its response. */
+    /** Forwards the next request that contains `text`, and drops the connection at its response. */
     loseResponseTo(text: string) {
       lostResponseTrigger = text;
     },
