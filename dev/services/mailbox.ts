@@ -8,7 +8,7 @@ export interface MailboxMessage {
   to: string;
   subject: string;
   text: string;
-  /** The sign-in code, if the message has one. */
+  /** The sign-in code or recovery code, if the message has one. */
   code: string | null;
   receivedAt: string;
 }
@@ -36,7 +36,7 @@ export async function startMailbox(port = 0): Promise<Mailbox> {
     closeTimeout: 100,
     onData(stream, session, callback) {
       simpleParser(stream).then(({ subject = "", text = "" }) => {
-        const code = /\b\d{6}\b/.exec(text)?.[0] ?? null;
+        const code = /\b(\d{6}|\d{4}( \d{4}){3})\b/.exec(text)?.[0] ?? null;
         for (const { address } of session.envelope.rcptTo) {
           messages.push({ to: address, subject, text, code, receivedAt: new Date().toISOString() });
         }

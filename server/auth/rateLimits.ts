@@ -14,16 +14,15 @@ export interface RateLimit {
 
 /**
  * Counts one hit against each limit in order and stops at the first that is exceeded, so a client
- * blocked by a narrow limit cannot exhaust a wider one. Returns the seconds until that limit
- * resets, or null if none is exceeded.
+ * blocked by a narrow limit cannot exhaust a wider one. Returns true if none is exceeded.
  */
 export async function consumeRateLimits(
   db: Database,
   limits: readonly RateLimit[],
-): Promise<number | null> {
+): Promise<boolean> {
   const isExpired = sql`rate_limits.expires_at <= now()`;
   for (const { key, maxHits, windowSeconds } of limits) {
-    const { hitCount, remainingSeconds } = await db
+    const { hitCount } = await db
       .insertInto("rateLimits")
       .values({ keyHash: hashSecret(key), hitCount: 1, expiresAt: buildExpiry(windowSeconds) })
       .onConflict((conflict) =>
@@ -32,14 +31,11 @@ export async function consumeRateLimits(
           expiresAt: sql`case when ${isExpired} then excluded.expires_at else rate_limits.expires_at end`,
         }),
       )
-      .returning([
-        "hitCount",
-        sql<number>`ceil(extract(epoch from expires_at - now()))::integer`.as("remainingSeconds"),
-      ])
+      .returning("hitCount")
       .executeTakeFirstOrThrow();
-    if (hitCount > maxHits) return remainingSeconds;
+    if (hitCount > maxHits) return false;
   }
-  return null;
+  return true;
 }
 
 export async function resetRateLimits(db: Database, limits: readonly RateLimit[]): Promise<void> {

@@ -1,22 +1,21 @@
-import { createHmac, randomInt } from "node:crypto";
-
 import { buildExpiry, DATABASE_NOW } from "@/server/db/expiry";
 import type { Audience, Database } from "@/server/db/tables";
 import type { MailMessage } from "@/server/mail/mailer";
 import type { ServerPorts } from "@/server/ports";
 import { UnavailableError } from "@/server/unavailableError";
 
+import { CODE_LIFETIME_MINUTES, generateCode, hashCode } from "./codes";
 import { emailSchema } from "./email";
 import { consumeRateLimits, refundRateLimits, resetRateLimits } from "./rateLimits";
+import { consumeRecoveryCode } from "./recoveryCodes";
 import { generateSecret, hashSecret } from "./secrets";
 import { getSignInLimits } from "./signInLimits";
-import { type Account, selectAccounts } from "./tokens";
+import { type Account, findAccountByEmail } from "./tokens";
 
 export const CODE_LENGTH = 6;
-export const CODE_LIFETIME_MINUTES = 10;
 export const MAX_CODE_ATTEMPTS = 5;
 
-type RateLimited = { outcome: "rate_limited"; retryAfterSeconds: number };
+type RateLimited = { outcome: "rate_limited"; email: string };
 
 export type CodeRequestResult =
   /** `challenge` is a secret that the browser sends back with the code. */
@@ -31,11 +30,6 @@ export type CodeVerificationResult =
   | { outcome: "wrong_code" }
   | { outcome: "expired" }
   | RateLimited;
-
-/** Keyed by the challenge, which is not stored, so a database dump cannot be brute-forced. */
-function hashCode(challenge: string, code: string): string {
-  return createHmac("sha256", challenge).update(code).digest("base64url");
-}
 
 function composeCodeMail(to: string, code: string): MailMessage {
   return {
@@ -58,11 +52,12 @@ export async function requestSignInCode(
   if (email === undefined) return { outcome: "invalid_email" };
 
   const limits = getSignInLimits("mail", email, input.ip);
-  const retryAfterSeconds = await consumeRateLimits(db, Object.values(limits));
-  if (retryAfterSeconds !== null) return { outcome: "rate_limited", retryAfterSeconds };
+  const isAllowed = await consumeRateLimits(db, Object.values(limits));
+  if (!isAllowed) return { outcome: "rate_limited", email };
 
+  // The challenge keys the code's hash and is not stored, so a database dump cannot be brute-forced.
   const challenge = generateSecret();
-  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, "0");
+  const code = generateCode(CODE_LENGTH);
   await db
     .insertInto("signInCodes")
     .values({
@@ -84,11 +79,29 @@ export async function requestSignInCode(
   return { outcome: "sent", challenge, email };
 }
 
-/** Lets a teacher switch accounts on a shared phone any number of times. */
-async function resetEmailLimits(db: Database, email: string, ip: string): Promise<void> {
+async function acceptProvenEmail(
+  db: Database,
+  { email, audience, ip }: { email: string; audience: Audience; ip: string },
+): Promise<CodeVerificationResult> {
+  // Lets a teacher switch accounts on a shared phone any number of times.
   const mail = getSignInLimits("mail", email, ip);
   const guess = getSignInLimits("guess", email, ip);
   await resetRateLimits(db, [mail.emailAndNetwork, mail.email, guess.emailAndNetwork, guess.email]);
+
+  const account = await findAccountByEmail(db, email, audience);
+  return account ? { outcome: "verified", account } : { outcome: "not_recognised" };
+}
+
+export async function verifyRecoveryCode(
+  { db }: Pick<ServerPorts, "db">,
+  input: { email: string; code: string; audience: Audience; ip: string },
+): Promise<CodeVerificationResult> {
+  const { code, audience, ip } = input;
+  const { data: email } = emailSchema.safeParse(input.email);
+  if (email === undefined || !(await consumeRecoveryCode(db, { email, audience }, code))) {
+    return { outcome: "wrong_code" };
+  }
+  return acceptProvenEmail(db, { email, audience, ip });
 }
 
 export async function verifySignInCode(
@@ -111,22 +124,17 @@ export async function verifySignInCode(
   if (!attempt) return { outcome: "expired" };
 
   const limits = getSignInLimits("guess", attempt.email, ip);
-  const retryAfterSeconds = await consumeRateLimits(db, Object.values(limits));
-  if (retryAfterSeconds !== null) return { outcome: "rate_limited", retryAfterSeconds };
+  const isAllowed = await consumeRateLimits(db, Object.values(limits));
+  if (!isAllowed) return { outcome: "rate_limited", email: attempt.email };
 
-  const digits = input.code.normalize("NFKC").replace(/\D/g, "");
   const { numDeletedRows } = await db
     .deleteFrom("signInCodes")
     .where("challengeHash", "=", challengeHash)
-    .where("codeHash", "=", hashCode(challenge, digits))
+    .where("codeHash", "=", hashCode(challenge, input.code))
     .executeTakeFirstOrThrow();
   if (numDeletedRows === 0n) {
     return { outcome: attempt.attemptCount < MAX_CODE_ATTEMPTS ? "wrong_code" : "expired" };
   }
 
-  await resetEmailLimits(db, attempt.email, ip);
-  const account = await selectAccounts(db, audience)
-    .where("users.email", "=", attempt.email)
-    .executeTakeFirst();
-  return account ? { outcome: "verified", account } : { outcome: "not_recognised" };
+  return acceptProvenEmail(db, { email: attempt.email, audience, ip });
 }

@@ -3,7 +3,7 @@ import ipaddr from "ipaddr.js";
 import type { RateLimit } from "./rateLimits";
 
 // A whole staff room shares one IP address, so the limit per network is wide. The limit per e-mail
-// exceeds what one network may spend, so a stranger elsewhere cannot lock a teacher out.
+// exceeds what one network may spend, so one stranger elsewhere cannot exhaust it.
 export const SIGN_IN_LIMITS = {
   mail: { perEmailAndNetwork: 5, perEmail: 15, emailWindowSeconds: 15 * 60, perNetwork: 500 },
   guess: { perEmailAndNetwork: 20, perEmail: 60, emailWindowSeconds: 12 * 3600, perNetwork: 1500 },

@@ -2,12 +2,14 @@ import { renderDocument, renderLogo } from "@/server/web/document";
 import { type Html, html, type HtmlValue } from "@/server/web/html";
 import { SUBMIT_ONCE_SCRIPT_PATH } from "@/server/web/submitOnceScript";
 
-import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from "./signInCodes";
+import { CODE_LIFETIME_MINUTES } from "./codes";
+import { RECOVERY_CODE_LENGTH } from "./recoveryCodes";
+import { CODE_LENGTH } from "./signInCodes";
 
 export interface SignInForm {
   /** GET shows the e-mail page; POST takes `email` and sends a code. */
   emailUrl: string;
-  /** POST takes `email`, `challenge` and `code`. */
+  /** POST takes `email`, `challenge` and `code`. A recovery code has an empty `challenge`. */
   codeUrl: string;
   /** Two lines, the second in the accent colour. */
   headline: [string, string];
@@ -68,46 +70,73 @@ export function renderEmailPage(
   );
 }
 
-export function renderCodePage(
+interface CodePageState {
+  email: string;
+  challenge: string;
+  error?: string;
+}
+
+function renderCodeForms(
   form: SignInForm,
-  { email, challenge, error }: { email: string; challenge: string; error?: string },
+  { email, challenge, error }: CodePageState,
+  digitCount: number,
 ): Html {
   const sharedFields = html`${form.hiddenFields}<input
       type="hidden"
       name="email"
       value="${email}"
     />`;
+  return html`<form method="post" action="${form.codeUrl}">
+      ${sharedFields}
+      <input type="hidden" name="challenge" value="${challenge}" />
+      ${renderError(error)}
+      <label class="field">
+        ${digitCount}-digit code
+        <input
+          class="input ${digitCount > CODE_LENGTH ? "mono" : "code-input"}"
+          name="code"
+          inputmode="numeric"
+          autocomplete="one-time-code"
+          enterkeyhint="go"
+          maxlength="40"
+          required
+          autofocus
+          ${renderErrorAttributes(error)}
+        />
+      </label>
+      <button class="button primary">Sign in</button>
+    </form>
+    <form method="post" action="${form.emailUrl}">
+      ${sharedFields}
+      <button class="button">Send a new code</button>
+      <a class="button text" href="${form.emailUrl}">Use a different address</a>
+    </form>`;
+}
+
+export function renderCodePage(form: SignInForm, state: CodePageState): Html {
   return renderSignInLayout(
     "Enter your code",
     ["Check your e-mail.", "Enter your code."],
     html`<p class="muted">
-        It works for ${CODE_LIFETIME_MINUTES} minutes. We sent it to<br /><strong>${email}</strong>
+        It works for ${CODE_LIFETIME_MINUTES} minutes. We sent it to<br />
+        <strong>${state.email}</strong>
       </p>
-      <form method="post" action="${form.codeUrl}">
-        ${sharedFields}
-        <input type="hidden" name="challenge" value="${challenge}" />
-        ${renderError(error)}
-        <label class="field">
-          ${CODE_LENGTH}-digit code
-          <input
-            class="input code-input"
-            name="code"
-            inputmode="numeric"
-            autocomplete="one-time-code"
-            enterkeyhint="go"
-            maxlength="20"
-            required
-            autofocus
-            ${renderErrorAttributes(error)}
-          />
-        </label>
-        <button class="button primary">Sign in</button>
-      </form>
-      <form method="post" action="${form.emailUrl}">
-        ${sharedFields}
-        <button class="button">Send a new code</button>
-        <a class="button text" href="${form.emailUrl}">Use a different address</a>
-      </form>`,
+      ${renderCodeForms(form, state, CODE_LENGTH)}`,
+  );
+}
+
+export function renderRecoveryPage(
+  form: SignInForm,
+  state: Omit<CodePageState, "challenge">,
+): Html {
+  return renderSignInLayout(
+    "Enter your longer code",
+    ["Too many tries.", "Use your longer code."],
+    html`<p class="muted">
+        If <strong>${state.email}</strong> has an account, we have e-mailed it a longer code in the
+        last ${CODE_LIFETIME_MINUTES} minutes.
+      </p>
+      ${renderCodeForms(form, { ...state, challenge: "" }, RECOVERY_CODE_LENGTH)}`,
   );
 }
 

@@ -8,8 +8,14 @@ import type { ServerPorts } from "@/server/ports";
 import { UnavailableError } from "@/server/unavailableError";
 import { sendHtml } from "@/server/web/document";
 
-import { requestSignInCode, verifySignInCode } from "./signInCodes";
-import { renderCodePage, renderEmailPage, type SignInForm } from "./signInPages";
+import { sendRecoveryCode } from "./recoveryCodes";
+import { requestSignInCode, verifyRecoveryCode, verifySignInCode } from "./signInCodes";
+import {
+  renderCodePage,
+  renderEmailPage,
+  renderRecoveryPage,
+  type SignInForm,
+} from "./signInPages";
 import type { Account } from "./tokens";
 
 /** What differs between signing in to the app and to the office. */
@@ -28,21 +34,24 @@ function readFormBody(reply: FastifyReply) {
   return formBodySchema.safeParse(reply.request.body).data ?? formBodySchema.parse({});
 }
 
-function describeRateLimit(retryAfterSeconds: number): string {
-  const minutes = Math.ceil(retryAfterSeconds / 60);
-  const formatter = new Intl.RelativeTimeFormat("en");
-  const wait =
-    minutes > 90
-      ? formatter.format(Math.ceil(minutes / 60), "hour")
-      : formatter.format(minutes, "minute");
-  return `Too many tries. Please try again ${wait}.`;
+function startRecovery(
+  { ports, audience, form }: SignInFlow,
+  reply: FastifyReply,
+  email: string,
+): FastifyReply {
+  // Not awaited: its duration or its failure would reveal that `email` has an account.
+  sendRecoveryCode(ports, { email, audience }).catch((error: unknown) => {
+    reply.log.error({ err: error }, "recovery code not sent");
+  });
+  return sendHtml(reply, renderRecoveryPage(form, { email }), 429);
 }
 
 /** Handles a POST of the e-mail form: mails a code and shows the code page. */
 export async function submitEmailStep(
-  { ports, audience, form }: SignInFlow,
+  flow: SignInFlow,
   reply: FastifyReply,
 ): Promise<FastifyReply> {
+  const { ports, audience, form } = flow;
   const { email } = readFormBody(reply);
   const sendError = (statusCode: number, error: string) =>
     sendHtml(reply, renderEmailPage(form, { email, error }), statusCode);
@@ -55,8 +64,7 @@ export async function submitEmailStep(
       case "invalid_email":
         return sendError(400, INVALID_EMAIL_MESSAGE);
       case "rate_limited":
-        reply.header("retry-after", result.retryAfterSeconds);
-        return sendError(429, describeRateLimit(result.retryAfterSeconds));
+        return startRecovery(flow, reply, result.email);
     }
   } catch (error) {
     if (error instanceof RecipientRejectedError) {
@@ -75,12 +83,17 @@ export async function submitEmailStep(
  * `account` is null if the address has no account with the audience's role.
  */
 export async function submitCodeStep(
-  { ports, audience, form }: SignInFlow,
+  flow: SignInFlow,
   reply: FastifyReply,
   onProven: (account: Account | null) => Promise<FastifyReply>,
 ): Promise<FastifyReply> {
+  const { ports, audience, form } = flow;
   const { email, challenge, code } = readFormBody(reply);
-  const result = await verifySignInCode(ports, { challenge, code, audience, ip: reply.request.ip });
+  const { ip } = reply.request;
+  const isRecovery = challenge === "";
+  const result = isRecovery
+    ? await verifyRecoveryCode(ports, { email, code, audience, ip })
+    : await verifySignInCode(ports, { challenge, code, audience, ip });
 
   switch (result.outcome) {
     case "verified":
@@ -89,16 +102,16 @@ export async function submitCodeStep(
       return onProven(null);
     case "wrong_code": {
       const error = "That code is not right. Check the newest e-mail and try again.";
-      return sendHtml(reply, renderCodePage(form, { email, challenge, error }), 400);
+      const page = isRecovery
+        ? renderRecoveryPage(form, { email, error })
+        : renderCodePage(form, { email, challenge, error });
+      return sendHtml(reply, page, 400);
     }
     case "expired": {
       const error = "That code no longer works. Send yourself a new one.";
       return sendHtml(reply, renderEmailPage(form, { email, error }), 400);
     }
-    case "rate_limited": {
-      const error = describeRateLimit(result.retryAfterSeconds);
-      reply.header("retry-after", result.retryAfterSeconds);
-      return sendHtml(reply, renderCodePage(form, { email, challenge, error }), 429);
-    }
+    case "rate_limited":
+      return startRecovery(flow, reply, result.email);
   }
 }

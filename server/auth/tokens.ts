@@ -33,6 +33,14 @@ export function selectAccounts(db: Database, audience: Audience) {
     ]);
 }
 
+export function findAccountByEmail(
+  db: Database,
+  email: string,
+  audience: Audience,
+): Promise<Account | undefined> {
+  return selectAccounts(db, audience).where("users.email", "=", email).executeTakeFirst();
+}
+
 export async function issueToken(
   db: Database,
   userId: string,

@@ -5,6 +5,10 @@ import type { Mailbox } from "@/dev/services/mailbox";
 
 import { sendRequest } from "./apiClient";
 
+function readChallenge(page: string): string | undefined {
+  return /name="challenge" value="(.*?)"/.exec(page)?.[1];
+}
+
 /** Drives the sign-in page's forms over HTTP, as one browser tab would. */
 export function openSignIn(
   server: { url: string; mailbox: Mailbox },
@@ -27,7 +31,7 @@ export function openSignIn(
       body: new URLSearchParams({ email }),
     });
     const page = response.body.toString();
-    Object.assign(fields, { email, challenge: /name="challenge" value="(.*?)"/.exec(page)?.[1] });
+    Object.assign(fields, { email, challenge: readChallenge(page) });
     return { ...response, page, challenge: fields.challenge };
   }
 
@@ -37,9 +41,11 @@ export function openSignIn(
       headers,
       body: new URLSearchParams({ ...fields, code }),
     });
+    const page = response.body.toString();
+    fields.challenge = readChallenge(page) ?? fields.challenge;
     const location = response.headers.get("location");
     const grant = location && new URL(location).searchParams.get("grant");
-    return { ...response, page: response.body.toString(), location, grant };
+    return { ...response, page, location, grant };
   }
 
   async function requestCode(email: string) {
