@@ -10,6 +10,8 @@ import { POINTS_PER_MM, TEXT_MARGIN } from "./sheetLayout";
 import { createTextLabel, placeTextLabel } from "./textLabel";
 import { canShapeText, type ShapedText, shapeText } from "./textShaping";
 
+export const STAMPED_PDF_CREATOR = "Sheaf";
+
 const HEADER_BASELINE_OFFSET = 11 * POINTS_PER_MM;
 const FOOTER_BASELINE = 13 * POINTS_PER_MM;
 const FOOTER_FONT_SIZE = 12;
@@ -83,7 +85,7 @@ export async function createBookletPdf(job: PrintJob): Promise<Uint8Array> {
   const { title, paperCode, pageCount } = job.exam;
   const document = await PDFDocument.create({ updateMetadata: false });
   document.setTitle(title);
-  document.setCreator("Sheaf");
+  document.setCreator(STAMPED_PDF_CREATOR);
   document.catalog.getOrCreateViewerPreferences().setPrintScaling(PrintScaling.None);
 
   const paperPages = await importPages(await PDFDocument.load(job.paper), document);

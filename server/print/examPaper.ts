@@ -1,7 +1,8 @@
-import { PDFDocument } from "@cantoo/pdf-lib";
+import { PDFDict, PDFDocument, PDFHexString, PDFName } from "@cantoo/pdf-lib";
 
 import { MAX_PAGE_COUNT } from "@/rules/marker";
 
+import { STAMPED_PDF_CREATOR } from "./bookletPdf";
 import {
   type Box,
   createPlacement,
@@ -39,6 +40,13 @@ export interface PreparedPaper {
   shrunkPageNos: number[];
 }
 
+/** Avoids `getCreator`, which throws on malformed metadata in a PDF that is otherwise usable. */
+function isStamped({ context }: PDFDocument): boolean {
+  const info = context.lookup(context.trailerInfo.Info);
+  const creator = info instanceof PDFDict && info.lookup(PDFName.Creator);
+  return creator instanceof PDFHexString && creator.decodeText() === STAMPED_PDF_CREATOR;
+}
+
 async function loadSource(bytes: Buffer): Promise<PDFDocument> {
   if (!bytes.subarray(0, 1024).includes("%PDF-")) {
     throw new PaperRefusedError("This file is not a PDF. Save or export the paper as a PDF first.");
@@ -56,6 +64,12 @@ async function loadSource(bytes: Buffer): Promise<PDFDocument> {
   if (source.isEncrypted) {
     throw new PaperRefusedError(
       "This PDF is protected by a password. Save a copy without protection and choose that.",
+    );
+  }
+  // Its markers would disagree with the new ones on every page.
+  if (isStamped(source)) {
+    throw new PaperRefusedError(
+      "This PDF already has Sheaf’s codes on it. Choose the original paper, without the codes.",
     );
   }
   const pageCount = source.getPageCount();

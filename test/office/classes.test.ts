@@ -13,6 +13,14 @@ test("a class name is free again once the class is archived", async ({ school })
   expect((await school.postForm(`${CLASSES_PATH}/new`, { name: "7b" })).status).toBe(303);
 });
 
+test("a class is not restored while another has its name", async ({ school }) => {
+  await school.postForm(`${school.classPath}/archive`);
+  await school.postForm(`${CLASSES_PATH}/new`, { name: "7B" });
+  expect((await school.postForm(`${school.classPath}/restore`)).getText()).toContain(
+    "Another class is now called 7B",
+  );
+});
+
 test("a renamed class reaches the phone", async ({ school }) => {
   await school.postForm(`${school.classPath}/edit`, { name: "8B" });
   expect((await school.getRemoteSession()).classGroup.name).toBe("8B");

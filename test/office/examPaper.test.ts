@@ -173,6 +173,11 @@ test.for<[string, () => Promise<Buffer>, string]>([
     "too complex",
   ],
   ["65 pages long", () => createSamplePaper(65), "has 65 pages, and an exam can have at most 64"],
+  [
+    "already stamped",
+    async () => Buffer.from(await stampBlankSheet()),
+    "already has Sheaf’s codes",
+  ],
   ["empty", async () => Buffer.alloc(0), "not a PDF"],
 ])("a PDF that is %s is refused", async ([, createSource, expected]) => {
   await expect(preparePaper(await createSource())).rejects.toThrow(expected);

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { createTextSchema } from "@/server/office/fields";
 import { FormError } from "@/server/office/http/formValues";
+import { RequestRefusedError } from "@/server/office/http/requestRefusedError";
 import {
   applyChange,
   type Change,
@@ -9,6 +10,7 @@ import {
   type Office,
   ROW_COUNT,
 } from "@/server/office/office";
+import { getClassPath } from "@/server/office/paths";
 import { compareNames, describeEdits } from "@/server/office/wording";
 
 export const classSchema = z.object({ name: createTextSchema("Enter a name for the class.") });
@@ -46,11 +48,16 @@ export function getClass(office: Office, classId: string) {
 }
 
 /** An archived class does not hold its name, so that next year's 7B can be called 7B. */
-async function assertNameAvailable(office: Office, name: string, classId?: string): Promise<void> {
-  const isTaken = (await listClasses(office)).some(
+async function isNameTaken(office: Office, name: string, classId?: string): Promise<boolean> {
+  return (await listClasses(office)).some(
     (other) => other.id !== classId && !other.archivedAt && compareNames(other.name, name) === 0,
   );
-  if (isTaken) throw new FormError({ name: "There is already a class with this name." });
+}
+
+async function assertNameAvailable(office: Office, name: string, classId?: string): Promise<void> {
+  if (await isNameTaken(office, name, classId)) {
+    throw new FormError({ name: "There is already a class with this name." });
+  }
 }
 
 export function createClass(
@@ -95,6 +102,10 @@ export function setClassArchived(
 ): Promise<Change> {
   return applyChange(office, async (transaction) => {
     const { id, name } = await getClass(transaction, classId);
+    if (!isArchived && (await isNameTaken(transaction, name, id))) {
+      const message = `Another class is now called ${name}. Rename one of them first.`;
+      throw new RequestRefusedError(409, message, getClassPath(id));
+    }
     await transaction.db
       .updateTable("classes")
       .set({ archivedAt: isArchived ? new Date() : null })
