@@ -45,7 +45,7 @@ export async function openAccount(
   const sync: SessionSync = new SessionSync(context, queue);
 
   function runChecks(): void {
-    void device.backups.deleteExpiredBackups();
+    void device.backups.runMaintenance();
     context.checkFreeBytes().catch(ignoreError);
     discardInactiveDamagedPages(context).catch(ignoreError);
     if (device.status.getState().isOnline) void sync.syncSessionList();

@@ -136,6 +136,15 @@ export class AccountContext {
     });
   }
 
+  /** Call before reading a file of unsent work. Rejects with an `OperationError`. */
+  async restoreFileIfDamaged(path: string): Promise<void> {
+    try {
+      await this.device.backups.restoreFileIfDamaged(path);
+    } catch (cause) {
+      throw await this.createStorageError(cause);
+    }
+  }
+
   /** Updates `isStorageLow`, after giving up original photos if that helps. */
   async checkFreeBytes(): Promise<number> {
     let freeBytes = await this.ports.files.getFreeBytes();

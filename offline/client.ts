@@ -97,7 +97,7 @@ export function createSheafClient(ports: OfflinePorts): SheafClient {
 
   async function cleanStorage(): Promise<void> {
     if (getAuth().status === "storage_error") return;
-    await device?.backups.deleteExpiredBackups();
+    await device?.backups.runMaintenance();
     await device?.cleaner.cleanStorage().catch(ignoreError);
   }
 

@@ -56,6 +56,8 @@ export interface PendingShot {
   /** Becomes the page id once the shot is filed. */
   id: string;
   sessionId: string;
+  /** Stored with the shot, because its session may be unassigned. */
+  className: string;
   facts: ShotFacts;
   warning: ShotWarning;
   capturedAt: number;

@@ -8,6 +8,7 @@ export function describePendingShot(shot: ShotRow, session: SessionView | undefi
   return {
     id: shot.id,
     sessionId: shot.sessionId,
+    className: shot.className,
     facts: shot.facts,
     capturedAt: shot.capturedAt,
     // A lapsed warning still needs an answer: a "duplicate" may be the next student's page.

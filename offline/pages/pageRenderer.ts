@@ -74,6 +74,7 @@ export class PageRenderer {
 
   private async encodePage(shot: AcceptedShotRow): Promise<EncodedPage> {
     const { files, pageReader } = this.context.ports;
+    await this.context.restoreFileIfDamaged(shot.photo.path);
     const photo =
       this.openPhotos.get(shot.id) ??
       (await pageReader.openPhoto(await files.readFile(shot.photo.path)));

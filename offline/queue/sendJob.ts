@@ -35,6 +35,7 @@ async function uploadCapture(
   const { api, crypto, files } = context.ports;
   const capture = context.model.captures.get(captureId);
   const filePath = capture?.localUri;
+  if (filePath) await context.restoreFileIfDamaged(filePath);
   // Android would report a missing file as a network error.
   if (!filePath || !(await files.hasFile(filePath))) {
     throw new DamagedImageError(`The file of capture ${captureId} does not exist`);

@@ -1,4 +1,4 @@
-import { ignoreError } from "@/offline/async";
+import { ignoreError, Mutex } from "@/offline/async";
 import type { OfflinePorts } from "@/offline/ports";
 
 import type { Database } from "./database";
@@ -14,6 +14,9 @@ const BACKUP_LIFETIME_MS = 2 * 60_000;
 export class FileBackups {
   /** The monotonic time at which each file was written or verified in this launch. */
   private readonly writeTimes = new Map<string, number>();
+  /** Files that await restoring. They have no write time, so their backups do not expire. */
+  private readonly damagedPaths = new Set<string>();
+  private readonly restoreMutex = new Mutex();
 
   constructor(
     private readonly ports: Pick<OfflinePorts, "files" | "clock" | "crypto">,
@@ -40,13 +43,26 @@ export class FileBackups {
     }>(`SELECT path, sha256, path IN (${REFERENCED_FILES_SQL}) AS isReferenced FROM file_backups`);
 
     for (const { path, sha256, isReferenced } of backups) {
-      try {
-        if (isReferenced && !(await this.isFileIntact(path, sha256))) await this.restoreFile(path);
-        this.writeTimes.set(path, this.ports.clock.getMonotonicTime());
-      } catch {
-        // The disk is full. A backup without a write time is kept for the next launch.
-      }
+      if (isReferenced && !(await this.isFileIntact(path, sha256))) this.damagedPaths.add(path);
+      else this.writeTimes.set(path, this.ports.clock.getMonotonicTime());
     }
+    await this.runMaintenance();
+  }
+
+  /** Resolves at once, unless a full disk kept the launch from restoring `path`. */
+  async restoreFileIfDamaged(path: string): Promise<void> {
+    if (!this.damagedPaths.has(path)) return;
+    await this.restoreMutex.runExclusive(async () => {
+      if (!this.damagedPaths.has(path)) return;
+      const [backup] = await this.database.selectRows<{ bytes: Uint8Array }>(
+        "SELECT bytes FROM file_backups WHERE path = ?",
+        [path],
+      );
+      // A shot that was discarded since the launch has no backup.
+      if (backup) await this.ports.files.writeFile(path, backup.bytes);
+      this.damagedPaths.delete(path);
+      this.writeTimes.set(path, this.ports.clock.getMonotonicTime());
+    });
   }
 
   async isFileIntact(path: string, expectedSha256: string): Promise<boolean> {
@@ -54,8 +70,14 @@ export class FileBackups {
     return bytes !== null && (await this.ports.crypto.computeSha256(bytes)) === expectedSha256;
   }
 
-  /** Never rejects. A backup that cannot be deleted expires again after the next launch. */
-  async deleteExpiredBackups(): Promise<void> {
+  /** Restores the files that are still damaged, and deletes expired backups. Never rejects. */
+  async runMaintenance(): Promise<void> {
+    for (const path of this.damagedPaths) await this.restoreFileIfDamaged(path).catch(ignoreError);
+    await this.deleteExpiredBackups().catch(ignoreError);
+  }
+
+  /** A backup that cannot be deleted now expires again after the next launch. */
+  private async deleteExpiredBackups(): Promise<void> {
     const now = this.ports.clock.getMonotonicTime();
     const paths = [...this.writeTimes]
       .filter(([, writeTime]) => now - writeTime >= BACKUP_LIFETIME_MS)
@@ -63,18 +85,9 @@ export class FileBackups {
     if (paths.length === 0) return;
 
     for (const path of paths) this.writeTimes.delete(path);
-    await this.database
-      .runStatement("DELETE FROM file_backups WHERE path IN (SELECT value FROM json_each(?))", [
-        JSON.stringify(paths),
-      ])
-      .catch(ignoreError);
-  }
-
-  private async restoreFile(path: string): Promise<void> {
-    const [{ bytes }] = await this.database.selectRows<{ bytes: Uint8Array }>(
-      "SELECT bytes FROM file_backups WHERE path = ?",
-      [path],
+    await this.database.runStatement(
+      "DELETE FROM file_backups WHERE path IN (SELECT value FROM json_each(?))",
+      [JSON.stringify(paths)],
     );
-    await this.ports.files.writeFile(path, bytes);
   }
 }

@@ -24,9 +24,12 @@ test("a seed replays event for event", async () => {
 test.for([
   ["assume-receipt", "lost"],
   ["no-transactions", "lost"],
+  ["no-backups", "lost"],
+  ["set-aside-uploads", "lost"],
   ["new-id-on-retry", "doubled"],
   ["no-owner-filter", "leaked"],
   ["no-supersedes", "diverged"],
+  ["parallel-repeats", "other"],
 ] as const)(
   "the sabotage %s is reported as %s",
   { timeout: 180_000 },

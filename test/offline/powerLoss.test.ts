@@ -57,17 +57,18 @@ describe("a power loss", () => {
     expect(school.listActivePages()).toEqual(["1: page 1"]);
   });
 
-  test("keeps a page that the next launch has no space to restore", async ({ phone, school }) => {
+  test("keeps pages that the next launch has no space to restore", async ({ phone, school }) => {
     await phone.setOnline(false);
     await phone.capturePage(1);
+    await phone.saveShot(2);
     phone.hardware.cutPower();
     phone.hardware.disk.freeBytes = 0;
     await phone.restartApp();
+    await phone.advanceTime(3 * MINUTE_MS);
     phone.hardware.disk.freeBytes = AMPLE_FREE_BYTES;
-    await phone.advanceTime(5 * MINUTE_MS);
-    await phone.restartApp();
     await phone.setOnline(true);
-    expect(school.listActivePages()).toEqual(["1: page 1"]);
+    await phone.advanceTime(100);
+    expect(school.listActivePages()).toEqual(["1: page 1", "2: page 2"]);
   });
 
   test("makes a crop start from the page if it damaged the photo", async ({ phone }) => {

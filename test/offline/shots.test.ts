@@ -146,6 +146,21 @@ describe("a pending shot", () => {
     expect(phone.getStudent().pages).toMatchObject([{ id }]);
   });
 
+  test("is kept while its session is unassigned, and filed later", async ({ phone, school }) => {
+    const { id } = await phone.saveShot(1, { marker: null });
+    const originalState = school.session.office;
+    school.session.updateOfficeState({ teacherIds: [] });
+    await phone.account.refreshSessions();
+    await phone.restartApp();
+    expect(phone.state.pendingShots).toMatchObject([{ id, className: "Class 7B" }]);
+
+    school.session.updateOfficeState(originalState);
+    await phone.account.refreshSessions();
+    await phone.account.shots.answerShot(id, { kind: "set_page_no", pageNo: 1 });
+    await phone.advanceTime(100);
+    expect(school.listActivePages()).toEqual(["1: page 1"]);
+  });
+
   test("can be given to another student after its own is removed", async ({ phone, school }) => {
     const { id } = await phone.saveShot(1, { qualityFlags: ["blurred"] });
     school.session.updateOfficeState({ removedStudentIds: [STUDENT.studentId] });
