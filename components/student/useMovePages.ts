@@ -9,20 +9,10 @@ import { formatPageName } from "@/utils/pageText";
 
 /** Moves pages from `owner` to a student whom the teacher picks. */
 export function useMovePages(sessionId: string, owner: StudentView) {
-  const { corrections, images } = useAccount();
+  const { corrections } = useAccount();
   const { pickStudent, showDialog } = useDialogs();
   const { isBusy, runOperation } = useOperation();
   const setToast = useSetToast();
-
-  /** A swap is two moves. Downloading first means that a lost connection cannot stop it halfway. */
-  async function prefetchImages(pages: PageView[]) {
-    for (const page of pages) {
-      await Promise.all([
-        images.loadImageUri(page, "full"),
-        images.loadImageUri(page, "thumbnail"),
-      ]);
-    }
-  }
 
   /** `swapPages` are the pages of `target` that go to `owner` if the teacher chooses to swap. */
   async function movePages(
@@ -49,13 +39,15 @@ export function useMovePages(sessionId: string, owner: StudentView) {
     if (choice === null) return;
 
     await runOperation(async () => {
-      if (choice === "swap") await prefetchImages(swapPages);
-      const movedIds = await corrections.movePages(pages, target.id);
       if (choice === "swap") {
-        await corrections.movePages(swapPages, owner.id);
+        await corrections.swapPages(
+          { studentId: owner.id, pages },
+          { studentId: target.id, pages: swapPages },
+        );
         setToast({ message: `Swapped with ${target.displayName}` });
         return;
       }
+      const movedIds = await corrections.movePages(pages, target.id);
       const movedPages = movedIds.map((id) => ({ id, sessionId }));
       setToast({
         message: `${formatCount(pages.length, "page")} moved to ${target.displayName}`,
