@@ -75,6 +75,8 @@ module.exports = function createAppConfig({ projectRoot }) {
       "expo-web-browser",
       resolvePath("plugins/withBackupExclusion.js"),
       resolvePath("plugins/withoutMlKitMetrics.js"),
+      resolvePath("plugins/withoutRtlLayout.js"),
+      resolvePath("plugins/withPortraitLock.js"),
     ],
   };
 };

@@ -19,13 +19,13 @@ export async function exportBundles(outputDirectory: string): Promise<void> {
   );
 }
 
-/** Splits an exported bundle into its source modules, using its source map. */
-export async function readBundleModules(
-  outputDirectory: string,
-  platform: string,
-): Promise<BundleModule[]> {
+export async function readBundlePath(outputDirectory: string, platform: string): Promise<string> {
   const metadata = JSON.parse(await readFile(path.join(outputDirectory, "metadata.json"), "utf8"));
-  const bundlePath = path.join(outputDirectory, metadata.fileMetadata[platform].bundle);
+  return path.join(outputDirectory, metadata.fileMetadata[platform].bundle);
+}
+
+/** Splits an exported bundle into its source modules, using its source map. */
+export async function readBundleModules(bundlePath: string): Promise<BundleModule[]> {
   const sourceMap = new SourceMap(JSON.parse(await readFile(`${bundlePath}.map`, "utf8")));
 
   const codeBySource = new Map(sourceMap.payload.sources.map((source) => [source, ""]));

@@ -6,7 +6,8 @@ import sdkPins from "expo/bundledNativeModules.json";
 import { REPOSITORY_ROOT } from "@/dev/start/expoCli";
 
 import { findBundleProblems } from "./bundleChecks";
-import { exportBundles, PLATFORMS, readBundleModules } from "./exportBundles";
+import { exportBundles, PLATFORMS, readBundleModules, readBundlePath } from "./exportBundles";
+import { findCompilerProblems, IS_COMPILER_AVAILABLE } from "./hermesCompiler";
 import { findAndroidProblems, findIosProblems } from "./nativeChecks";
 import { generateNativeProject } from "./nativeProject";
 import { findPinProblems } from "./versionPins";
@@ -38,8 +39,14 @@ async function main(): Promise<void> {
   const bundleDirectory = path.join(OUTPUT_DIRECTORY, "bundles");
   await exportBundles(bundleDirectory);
   for (const platform of PLATFORMS) {
-    const modules = await readBundleModules(bundleDirectory, platform);
+    const bundlePath = await readBundlePath(bundleDirectory, platform);
+    const modules = await readBundleModules(bundlePath);
     reportProblems(`${platform} bundle (${modules.length} modules)`, findBundleProblems(modules));
+    if (IS_COMPILER_AVAILABLE) {
+      reportProblems(`${platform} bytecode`, await findCompilerProblems(bundlePath));
+    } else {
+      console.log(`skip ${platform} bytecode: Hermes has no compiler for Linux on ${process.arch}`);
+    }
   }
 }
 

@@ -9,6 +9,7 @@ const INSTALL_TIME_PERMISSIONS = [
 ];
 const METRICS_SERVICE =
   "com.google.android.datatransport.runtime.backends.TransportBackendDiscovery";
+const RESTRICTED_RESIZABILITY = "android.window.PROPERTY_COMPAT_ALLOW_RESTRICTED_RESIZABILITY";
 const URL_SCHEME = "sheaf";
 
 export function findIosProblems({ infoPlist, appDelegate }: NativeProject): string[] {
@@ -30,6 +31,9 @@ export function findIosProblems({ infoPlist, appDelegate }: NativeProject): stri
   if (![infoPlist.UIBackgroundModes].flat().includes("processing")) {
     problems.push('UIBackgroundModes lacks "processing", which the upload task needs');
   }
+  if (infoPlist.UISupportedInterfaceOrientations?.join() !== "UIInterfaceOrientationPortrait") {
+    problems.push("Tablets are not locked to upright portrait");
+  }
   if (!infoPlist.CFBundleURLTypes?.some((type) => type.CFBundleURLSchemes.includes(URL_SCHEME))) {
     problems.push(`The URL scheme "${URL_SCHEME}" is not registered`);
   }
@@ -47,8 +51,18 @@ export function findAndroidProblems({ appManifest, libraryManifests }: NativePro
     problems.push(`Expected only the camera permission, found [${permissions.join(", ")}]`);
   }
 
-  for (const attribute of ["android:usesCleartextTraffic", "android:allowBackup"]) {
+  for (const attribute of [
+    "android:usesCleartextTraffic",
+    "android:allowBackup",
+    "android:supportsRtl",
+  ]) {
     if (application?.$[attribute] !== "false") problems.push(`${attribute} is not "false"`);
+  }
+  if (!application?.$["android:dataExtractionRules"]) {
+    problems.push("android:dataExtractionRules is missing, so a device transfer copies the pages");
+  }
+  if (!JSON.stringify(appManifest).includes(RESTRICTED_RESIZABILITY)) {
+    problems.push("Tablets are not locked to upright portrait");
   }
 
   const metricsService = application?.service?.find(

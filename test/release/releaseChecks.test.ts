@@ -1,7 +1,12 @@
-import { describe, expect, test } from "vitest";
+import { mkdtemp, rm, writeFile } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import path from "node:path";
+
+import { describe, expect, onTestFinished, test } from "vitest";
 
 import { DEMO_USERS } from "@/dev/demo/demoSchool";
 import { findBundleProblems } from "@/dev/release/bundleChecks";
+import { findCompilerProblems, IS_COMPILER_AVAILABLE } from "@/dev/release/hermesCompiler";
 import { findAndroidProblems, findIosProblems } from "@/dev/release/nativeChecks";
 import { findPinProblems } from "@/dev/release/versionPins";
 
@@ -12,6 +17,17 @@ test("reports a nested package from another SDK", () => {
 
   expect(findPinProblems(packages, { "expo-font": "~57.0.4" })).toEqual([
     expect.stringContaining("58.0.1"),
+  ]);
+});
+
+test.runIf(IS_COMPILER_AVAILABLE)("reports a bundle that Hermes cannot compile", async () => {
+  const directory = await mkdtemp(path.join(tmpdir(), "sheaf-bundle-"));
+  onTestFinished(() => rm(directory, { recursive: true }));
+  const bundlePath = path.join(directory, "index.js");
+  await writeFile(bundlePath, "var pattern = /(/;");
+
+  expect(await findCompilerProblems(bundlePath)).toEqual([
+    expect.stringContaining("Invalid regular expression"),
   ]);
 });
 
@@ -54,15 +70,22 @@ describe("native project with library defaults", () => {
     "NSAllowsArbitraryLoads",
     "iCloud",
     "UIBackgroundModes",
+    "portrait",
     "URL scheme",
   ])("iOS reports %s", (expectedText) => {
     expect(findIosProblems(project)).toContainEqual(expect.stringContaining(expectedText));
   });
 
-  test.each(["RECORD_AUDIO", "usesCleartextTraffic", "allowBackup", "ML Kit", "URL scheme"])(
-    "Android reports %s",
-    (expectedText) => {
-      expect(findAndroidProblems(project)).toContainEqual(expect.stringContaining(expectedText));
-    },
-  );
+  test.each([
+    "RECORD_AUDIO",
+    "usesCleartextTraffic",
+    "allowBackup",
+    "dataExtractionRules",
+    "supportsRtl",
+    "portrait",
+    "ML Kit",
+    "URL scheme",
+  ])("Android reports %s", (expectedText) => {
+    expect(findAndroidProblems(project)).toContainEqual(expect.stringContaining(expectedText));
+  });
 });
