@@ -20,8 +20,8 @@ async function startWindow(): Promise<void> {
   }
 
   // Skia's modules read the CanvasKit global when they are imported.
-  const { loadWasmModules } = await import("./wasmModules");
-  await loadWasmModules();
+  const { loadSkia } = await import("./loadSkia");
+  await loadSkia();
   const { startBrowserApp } = await import("./startBrowserApp");
   startBrowserApp(options);
 }
