@@ -31,6 +31,8 @@ export async function openDiskStorage(rootDirectory: string): Promise<MediaStora
   const root = path.resolve(rootDirectory);
   const stagingDirectory = path.join(root, STAGING_DIRECTORY_NAME);
   await mkdir(stagingDirectory, DIRECTORY_OPTIONS);
+  /** Creations of directories that may already be visible to other puts, but not yet durable. */
+  const pendingCreations = new Set<Promise<void>>();
 
   function resolveKey(key: string): string {
     assertValidKey(key);
@@ -49,7 +51,9 @@ export async function openDiskStorage(rootDirectory: string): Promise<MediaStora
       await rename(stagingPath, objectPath);
     } catch (error) {
       if (!isNotFound(error)) throw error;
-      await createDirectory(path.dirname(objectPath));
+      const creation = createDirectory(path.dirname(objectPath));
+      pendingCreations.add(creation);
+      await creation.finally(() => pendingCreations.delete(creation));
       await rename(stagingPath, objectPath);
     }
   }
@@ -83,9 +87,8 @@ export async function openDiskStorage(rootDirectory: string): Promise<MediaStora
         await publishFile(stagingPath, objectPath).catch(throwStorageUnavailable);
         currentPath = objectPath;
         // No row refers to the new key yet, so both flushes can share one journal commit.
-        await Promise.all([file.sync(), syncDirectory(path.dirname(objectPath))]).catch(
-          throwStorageUnavailable,
-        );
+        const flushes = [file.sync(), syncDirectory(path.dirname(objectPath))];
+        await Promise.all([...flushes, ...pendingCreations]).catch(throwStorageUnavailable);
       } catch (error) {
         await rm(currentPath, { force: true }).catch(throwStorageUnavailable);
         throw error;
