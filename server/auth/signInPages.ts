@@ -93,7 +93,7 @@ function renderCodeForms(
       <label class="field">
         ${digitCount}-digit code
         <input
-          class="input ${digitCount > CODE_LENGTH ? "mono" : "code-input"}"
+          class="input ${digitCount === CODE_LENGTH && "code-input"}"
           name="code"
           inputmode="numeric"
           autocomplete="one-time-code"

@@ -53,10 +53,13 @@ const POLICIES = {
 
 let server: TestServer;
 let jpeg: Buffer;
+/** Shared by the GET routes. A route that writes gets a scenario of its own. */
+let readOnlyScenario: Awaited<ReturnType<typeof createScenario>>;
 
 beforeAll(async () => {
   server = await startTestServer({ corsOrigins: ["https://app.example.org"] });
   jpeg = await createJpeg();
+  readOnlyScenario = await createScenario();
 });
 afterAll(() => server.stop());
 
@@ -204,7 +207,9 @@ describe.each(Object.entries(POLICIES))("policy %s", (policyName, expectedOutcom
   const ownerName = "teacher" in expectedOutcomes ? "teacher" : "administrator";
 
   it.each(ACCESS_TABLE[policyName])("%s", async (route) => {
-    const { callers, params } = await createScenario();
+    const { callers, params } = route.startsWith("GET ")
+      ? readOnlyScenario
+      : await createScenario();
     const { [ownerName]: owner, ...outsiders } = callers;
     const rowVersions = await readRowVersions();
 
