@@ -21,6 +21,7 @@ export function PageThumbnail({ page }: { page: PageKey }) {
           accessibilityLabel=""
           cachePolicy="memory"
           contentFit="cover"
+          contentPosition="top"
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -22,7 +22,7 @@ export function PendingShotsNotice({ shots }: { shots: PendingShot[] }) {
         tone="flagged"
         icon="help"
         title={title}
-        message="Ask the office to assign that exam to you again."
+        message={`${shots[0].className} is no longer assigned to you. Ask the office to assign it again.`}
       />
     );
   }

@@ -86,7 +86,7 @@ function LinkRow({ thumbnail, title, detail, detailColor, onPress }: LinkRowProp
     >
       {thumbnail}
       <View className="flex-1">
-        <AppText font="semibold" numberOfLines={2}>
+        <AppText font="semibold" numberOfLines={2} className="text-left">
           {title}
         </AppText>
         <AppText size="sm" color={detailColor}>

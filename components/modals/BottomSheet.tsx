@@ -8,7 +8,7 @@ import { IconButton } from "@/components/ui/IconButton";
 
 import { Backdrop } from "./Backdrop";
 
-const TOP_MARGIN = 24;
+const TOP_MARGIN = 8;
 
 interface BottomSheetProps extends PropsWithChildren {
   title: string;

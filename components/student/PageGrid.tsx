@@ -1,5 +1,5 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useRef } from "react";
+import { useCallback, useRef, useState } from "react";
 import { FlatList, useWindowDimensions, View } from "react-native";
 
 import type { PageView } from "@/offline/views";
@@ -10,6 +10,7 @@ import { PageCell } from "./PageCell";
 
 const GRID_PADDING = 16;
 const CELL_HEIGHT_RATIO = 1.37;
+const MIN_CELL_HEIGHT_RATIO = 0.95;
 const TABLET_MIN_WIDTH = 600;
 
 interface PageGridProps {
@@ -25,12 +26,22 @@ function getColumnCount(slotCount: number, width: number): number {
   return slotCount <= 6 ? 3 : 4;
 }
 
+/** Shortens the rows if that fits all of them in `gridHeight`. Otherwise the grid scrolls. */
+function getRowHeight(rowCount: number, cellWidth: number, gridHeight: number): number {
+  const fullHeight = Math.round(cellWidth * CELL_HEIGHT_RATIO);
+  const fittedHeight = Math.floor(gridHeight / rowCount);
+  return fittedHeight < cellWidth * MIN_CELL_HEIGHT_RATIO
+    ? fullHeight
+    : Math.min(fittedHeight, fullHeight);
+}
+
 export function PageGrid({ pageCount, pages, onOpenSlot }: PageGridProps) {
   const { width } = useWindowDimensions();
   const slots = listPageSlots(pageCount, pages);
   const columnCount = getColumnCount(slots.length, width);
   const cellWidth = (Math.min(width, MAX_CONTENT_WIDTH) - 2 * GRID_PADDING) / columnCount;
-  const rowHeight = Math.round(cellWidth * CELL_HEIGHT_RATIO);
+  const [gridHeight, setGridHeight] = useState(0);
+  const rowHeight = getRowHeight(Math.ceil(slots.length / columnCount), cellWidth, gridHeight);
 
   // In a long exam, keeps the cell that was just filled in view.
   const listRef = useRef<FlatList<PageSlot>>(null);
@@ -55,6 +66,7 @@ export function PageGrid({ pageCount, pages, onOpenSlot }: PageGridProps) {
       numColumns={columnCount}
       initialNumToRender={4}
       windowSize={5}
+      onLayout={({ nativeEvent }) => setGridHeight(nativeEvent.layout.height)}
       getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
       contentContainerStyle={{ paddingHorizontal: GRID_PADDING }}
       columnWrapperStyle={{ justifyContent: slots.length < columnCount ? "center" : "flex-start" }}

@@ -12,7 +12,8 @@ export function StudentStatusLine({ progress }: { progress: StudentProgress }) {
       <StatusChip status={status} />
       {!isStudentDone(status) && (
         <AppText numberOfLines={2} className="shrink">
-          {"Missing "}
+          {/* "Missing 3" would read as a count. */}
+          {missingPageNos.length === 1 ? "Missing page " : "Missing "}
           <AppText size="inherit" font="bold" color="accent-text">
             {formatPageRanges(missingPageNos)}
           </AppText>

@@ -25,7 +25,8 @@ export function SegmentedControl<Value extends string>({
             key={option.value}
             role="radio"
             aria-checked={isSelected}
-            className="grow p-1"
+            // Two options share the width equally. More keep their own widths, and may wrap.
+            className={`grow p-1 ${options.length === 2 ? "basis-0" : ""}`}
             onPress={() => onChange(option.value)}
           >
             <View

@@ -35,7 +35,7 @@ function JobGroupCard({ jobs }: { jobs: JobView[] }) {
           fallbackIcon="edit-note"
         />
         <View className="flex-1">
-          <AppText font="semibold" numberOfLines={2}>
+          <AppText font="semibold" numberOfLines={2} className="text-left">
             {studentName}
           </AppText>
           <AppText size="sm" color="muted">{`${describeJobs(jobs)} · ${className}`}</AppText>
