@@ -6,9 +6,10 @@ import { type Browser, chromium } from "playwright-core";
 const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
 export function findChromium(): string {
-  const candidates = process.env.CHROMIUM_PATH
+  const searchPath: string = process.env.PATH ?? "";
+  const candidates: string[] = process.env.CHROMIUM_PATH
     ? [process.env.CHROMIUM_PATH]
-    : (process.env.PATH ?? "")
+    : searchPath
         .split(path.delimiter)
         .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)));
   const executablePath = candidates.find((candidate) => existsSync(candidate));
