@@ -8,7 +8,7 @@ export interface LiveCode {
   corners: Point[];
 }
 
-/** A `draft` is cheaper to take. It is good enough to find edges on, and is never stored. */
+/** A `draft` may be cheaper to take. It is good enough to find edges on, and is never stored. */
 export type StillQuality = "draft" | "full";
 
 export interface StillSource {

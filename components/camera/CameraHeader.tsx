@@ -39,6 +39,7 @@ export function CameraHeader({
           role="heading"
           size="xl"
           font="bold"
+          maxFontSizeMultiplier={1.3}
           numberOfLines={1}
           adjustsFontSizeToFit
           minimumFontScale={0.6}

@@ -31,7 +31,7 @@ export function CameraStage({
   const size = { width, height: width / PREVIEW_ASPECT_RATIO };
 
   return (
-    <View className="flex-1" onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}>
+    <View className="flex-1 bg-black" onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}>
       <View className="absolute self-center overflow-hidden bg-black" style={size}>
         {isCameraOn && width > 0 && <LivePreview engine={engine} isTorchOn={isTorchOn} {...size} />}
         {pendingShot && <PendingPhoto key={pendingShot.id} shot={pendingShot} {...size} />}

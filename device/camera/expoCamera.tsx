@@ -29,7 +29,7 @@ const IS_ANDROID = Platform.OS === "android";
  * is missing. iOS accepts only its preset names, and its default preset is already 4:3.
  */
 const PICTURE_SIZE = IS_ANDROID ? "3264x2448" : undefined;
-/** Android ignores these with `skipProcessing`, and hands over the sensor's own JPEG. */
+/** Only a browser applies `scale`. Android also ignores `quality`, because of `skipProcessing`. */
 const PICTURE_OPTIONS: Record<StillQuality, CameraPictureOptions> = {
   draft: { quality: 0.5, scale: 0.4 },
   full: { quality: 0.9 },
