@@ -3,6 +3,18 @@ import type { SqlDriver, SqlValue } from "@/offline/ports";
 
 import { MIGRATIONS } from "./migrations";
 
+const CONNECTION_SETTINGS_SQL = `
+  PRAGMA busy_timeout = 5000;
+  -- The teacher waits for the backup of each photo, which large pages make several times faster.
+  PRAGMA page_size = 65536;
+  PRAGMA journal_mode = WAL;
+  -- In pages. Keeps the log near 4 MiB.
+  PRAGMA wal_autocheckpoint = 64;
+  -- With NORMAL, a power loss could roll back a shot that was shown as saved.
+  PRAGMA synchronous = FULL;
+  -- On iOS, a plain fsync does not reach the flash storage.
+  PRAGMA fullfsync = ON;`;
+
 /** One connection behind a queue, so that no statement joins another caller's transaction. */
 export class Database {
   private readonly mutex = new Mutex();
@@ -11,14 +23,7 @@ export class Database {
 
   /** Configures the connection and applies each missing migration in its own transaction. */
   async migrateSchema(migrations = MIGRATIONS): Promise<void> {
-    // With `synchronous = NORMAL`, a power loss could roll back a shot that was shown as saved.
-    // On iOS, only `fullfsync` makes a commit reach the flash storage.
-    await this.mutex.runExclusive(() =>
-      this.driver.executeScript(
-        `PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL;
-         PRAGMA synchronous = FULL; PRAGMA fullfsync = ON;`,
-      ),
-    );
+    await this.mutex.runExclusive(() => this.driver.executeScript(CONNECTION_SETTINGS_SQL));
     const [{ user_version: version }] = await this.selectRows<{ user_version: number }>(
       "PRAGMA user_version",
     );

@@ -58,6 +58,8 @@ CREATE TABLE captures (
   capturedAt INTEGER NOT NULL,
   PRIMARY KEY (ownerUserId, id)
 );
+-- An index on the owner alone is in rowid order, so opening an account needs no sort.
+CREATE INDEX captures_by_owner ON captures (ownerUserId);
 CREATE INDEX captures_with_photo ON captures (ownerUserId) WHERE photo IS NOT NULL;
 CREATE INDEX captures_that_supersede ON captures (ownerUserId) WHERE supersedes <> '[]';
 
@@ -83,6 +85,7 @@ CREATE TABLE jobs (
   doneAt INTEGER,
   PRIMARY KEY (ownerUserId, id)
 );
+CREATE INDEX jobs_by_owner ON jobs (ownerUserId);
 CREATE INDEX jobs_in_claim_order ON jobs (ownerUserId, state, kind = 'page');
 
 -- Cache files that were written in full. The id is the file's path.

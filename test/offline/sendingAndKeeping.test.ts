@@ -245,6 +245,8 @@ test("always asks who is signing in", async ({ phone }) => {
       headers: { cookie: cookies.join("; ") },
       redirect: "manual",
     });
+    // The app turns an error thrown here into a sign-in error, so a soft assertion reports it.
+    expect.soft(response.status, path).toBeLessThan(400);
     cookies.push(...response.headers.getSetCookie().map((cookie) => cookie.split(";")[0]));
     return { html: await response.text(), location: response.headers.get("location") };
   }
@@ -261,6 +263,9 @@ test("always asks who is signing in", async ({ phone }) => {
         .location;
     };
     await phone.signIn();
-    expect(phone.account.user.id).toBe(id);
+    expect(phone.auth).toEqual({
+      status: "signed_in",
+      account: expect.objectContaining({ user: expect.objectContaining({ id }) }),
+    });
   }
 });

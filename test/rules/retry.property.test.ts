@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 import { expect, test } from "vitest";
 
-import { getRemainingDelayMs, getRetryDelayMs } from "@/rules/retry";
+import { getRemainingDelayMs, getRetryDelayMs, shouldResendRefusedJob } from "@/rules/retry";
 
 const retriedAttemptCounts = fc.integer({ min: 1, max: 7 });
 const times = fc.integer({ min: 0, max: Date.UTC(2100, 0) });
@@ -55,4 +55,21 @@ test("with a correct clock, a job waits for the rest of its backoff", () => {
       },
     ),
   );
+});
+
+const refusedJob = { attempts: 1, sessionUpdatedAt: "before", studentId: "student", pageNo: 1 };
+const reopenedSession = {
+  isClosed: false,
+  updatedAt: "after",
+  exam: { pageCount: 1 },
+  students: [{ id: "student" }],
+};
+
+test.for([
+  ["session_closed", true],
+  ["too_large", false],
+  ["capture_conflict", false],
+  ["a_code_from_a_newer_server", false],
+] as const)("an office change resends a job refused with %s: %s", ([refusalCode, expected]) => {
+  expect(shouldResendRefusedJob({ ...refusedJob, refusalCode }, reopenedSession)).toBe(expected);
 });

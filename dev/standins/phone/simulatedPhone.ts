@@ -165,7 +165,7 @@ export class SimulatedPhone {
     };
   }
 
-  /** Fails writes on a full disk. Skips fsync, which is slow and makes no difference to a kill. */
+  /** Fails writes on a full disk. */
   private attachDriverToDisk(driver: SqlDriver): SqlDriver {
     const requireSpace = (sql: string) => {
       if (this.disk.freeBytes === 0 && WRITE_STATEMENT_PATTERN.test(sql)) {
@@ -174,12 +174,18 @@ export class SimulatedPhone {
       return sql;
     };
     return {
-      executeScript: async (sql) =>
-        driver.executeScript(requireSpace(sql).replace("synchronous = FULL", "synchronous = OFF")),
+      executeScript: async (sql) => driver.executeScript(replaceSlowPragmas(requireSpace(sql))),
       runStatement: async (sql, parameters) => driver.runStatement(requireSpace(sql), parameters),
       selectRows: driver.selectRows,
     };
   }
+}
+
+/** An fsync makes no difference to a kill, and large pages only slow down tiny images. */
+function replaceSlowPragmas(sql: string): string {
+  return sql
+    .replace("synchronous = FULL", "synchronous = OFF")
+    .replace("page_size = 65536", "page_size = 4096");
 }
 
 function waitForever(): Promise<never> {
