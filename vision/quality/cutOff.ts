@@ -10,8 +10,10 @@ import type { GrayImage, PageGeometry, Size } from "@/vision/types";
 
 /** The tip of a corner may leave the frame, up to this distance from both of its edges. */
 const CORNER_TOLERANCE_MM = 15;
-/** The share of the page's length or width that may be missing if no writing is cut. */
-const MAX_MISSING_SHARE = 0.12;
+/** The share of the page that may be missing if no writing is cut: a 20 mm margin. */
+const MAX_MISSING_SHARE = 0.07;
+/** Short side over long side. Letter paper has 0.77. */
+const MAX_WHOLE_PAGE_RATIO = 0.79;
 /** Of 255. */
 const MIN_WRITING_COVERAGE = 14;
 const MIN_CUT_STROKE_COUNT = 4;
@@ -46,7 +48,7 @@ function estimateMissingShare(
 ): number {
   const aspectRatio = estimateAspectRatio(corners, photoSize);
   const depth = sideIndex % 2 === 0 ? 1 / aspectRatio : aspectRatio;
-  const isLongSide = depth < A4_ASPECT_RATIO * (1 + MAX_MISSING_SHARE);
+  const isLongSide = depth < MAX_WHOLE_PAGE_RATIO;
   return 1 - depth / (isLongSide ? A4_ASPECT_RATIO : 1 / A4_ASPECT_RATIO);
 }
 
