@@ -6,6 +6,8 @@ import { runInScope } from "@/vision/skia/api";
 import { getImageSize, openEncodedImage, rasterizeImage, scaleImage } from "@/vision/skia/images";
 import type { Size } from "@/vision/types";
 
+import { listResizeSteps } from "./resizeSteps";
+
 /** For a JPEG that only carries pixels between Skia and the manipulator. PNG is much slower. */
 const TRANSFER_QUALITY = 0.98;
 /** The manipulator shrinks off the JavaScript thread. For a smaller image its files cost more. */
@@ -21,11 +23,11 @@ export interface CodecFiles {
 }
 
 export function createManipulatorCodec(files: CodecFiles): ImageCodec {
-  async function saveJpeg(sourceUri: string, quality: number, size?: Size): Promise<string> {
+  async function saveJpeg(sourceUri: string, quality: number, sizes: Size[] = []): Promise<string> {
     const context = ImageManipulator.manipulate(sourceUri);
     let image: ImageRef | undefined;
     try {
-      if (size) context.resize({ width: size.width, height: size.height });
+      for (const size of sizes) context.resize(size);
       image = await context.renderAsync();
       const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
       return uri;
@@ -35,11 +37,11 @@ export function createManipulatorCodec(files: CodecFiles): ImageCodec {
     }
   }
 
-  async function transcodeImage(bytes: Uint8Array, quality: number, size?: Size) {
+  async function transcodeImage(bytes: Uint8Array, quality: number, sizes: Size[] = []) {
     const sourceUri = files.writeFile(bytes);
     let resultUri: string | undefined;
     try {
-      resultUri = await saveJpeg(sourceUri, quality, size);
+      resultUri = await saveJpeg(sourceUri, quality, sizes);
       return await files.readFile(resultUri);
     } finally {
       files.deleteFile(sourceUri);
@@ -47,8 +49,8 @@ export function createManipulatorCodec(files: CodecFiles): ImageCodec {
     }
   }
 
-  async function shrinkImage(bytes: Uint8Array, size: Size): Promise<SkImage> {
-    const shrunkBytes = await transcodeImage(bytes, TRANSFER_QUALITY, size);
+  async function shrinkImage(bytes: Uint8Array, sizes: Size[]): Promise<SkImage> {
+    const shrunkBytes = await transcodeImage(bytes, TRANSFER_QUALITY, sizes);
     return runInScope((track) => rasterizeImage(Skia, track(openEncodedImage(Skia, shrunkBytes))));
   }
 
@@ -62,7 +64,7 @@ export function createManipulatorCodec(files: CodecFiles): ImageCodec {
         async decode(size) {
           if (size.width === width && size.height === height) return rasterizeImage(Skia, image);
           if (width * height < MIN_SHRINK_PIXEL_COUNT) return scaleImage(Skia, image, size);
-          return shrinkImage(bytes, size);
+          return shrinkImage(bytes, listResizeSteps({ width, height }, size));
         },
         dispose: () => image.dispose(),
       };
