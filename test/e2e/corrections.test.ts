@@ -47,6 +47,47 @@ test("a pinch zooms the page", async ({ classroom }) => {
     .toBeGreaterThan(1.8 * initialWidth);
 });
 
+test("Retake supersedes the uploaded page and keeps it", async ({ classroom }) => {
+  const [{ id }] = await classroom.addPages(1, [1]);
+  await classroom.showSheet(1);
+  await openFirstPage(classroom);
+  await pressButtons(classroom.page, "Retake", "Take photo");
+
+  await expect
+    .poll(classroom.listServerCaptures)
+    .toMatchObject([{ id }, { pageNo: 1, flags: [], supersedes: [id] }]);
+});
+
+test("Replace is not offered for an uploaded page", async ({ classroom }) => {
+  await classroom.addPages(1, [1]);
+  await openFirstPage(classroom);
+  await getButton(classroom.page, "Retake").waitFor();
+
+  expect(await getButton(classroom.page, "Replace").count()).toBe(0);
+});
+
+test("Replace discards the unsent image, so only the new one is uploaded", async ({
+  classroom,
+}) => {
+  const { page } = classroom;
+  await classroom.showSheet(1);
+  await openFirstStudent(classroom);
+  await page.context().setOffline(true);
+  await pressButtons(page, "Capture", "Take photo", "Page 1, captured");
+  await page.getByText("Waiting to upload", { exact: true }).waitFor();
+
+  const replaceTime = Date.now();
+  await classroom.showSheet(1, 2);
+  await pressButtons(page, "Replace", "Take photo", "Page 1, captured");
+  await page.getByText("Waiting to upload", { exact: true }).waitFor();
+  await page.context().setOffline(false);
+  await page.getByText("Safe with your school").waitFor();
+
+  const captures = await classroom.listServerCaptures();
+  expect(captures).toHaveLength(1);
+  expect(captures[0].capturedAt.getTime()).toBeGreaterThan(replaceTime);
+});
+
 test("renumbering refiles the same image", async ({ classroom }) => {
   const [{ sha256 }] = await classroom.addPages(1, [1], ["manual_page"]);
   await openFirstPage(classroom);
@@ -113,6 +154,21 @@ test("two booklets are swapped", async ({ classroom }) => {
   await expect
     .poll(() => Promise.all([1, 2].map(classroom.listServerPages)))
     .toMatchObject([[{ pageNo: 2 }], [{ pageNo: 1 }, { pageNo: 2 }]]);
+});
+
+test("a swap that cannot load the second booklet moves neither", async ({ classroom }) => {
+  const { page } = classroom;
+  await classroom.addPages(1, [1, 2]);
+  const [unreachablePage] = await classroom.addPages(2, [2]);
+  await page.route(new RegExp(unreachablePage.id), (route) => route.abort());
+  await openFirstStudent(classroom);
+  await pressButtons(page, "More actions", /^Move booklet/, /Bella Okafor/, "Swap booklets");
+  await pressButtons(page, "OK", "Back");
+
+  expect(await page.getByTestId(/^student-row-[12]$/).allInnerTexts()).toEqual([
+    expect.stringContaining("2/3 pages"),
+    expect.stringContaining("1/3 pages"),
+  ]);
 });
 
 test("a page that is set aside leaves the booklet", async ({ classroom }) => {

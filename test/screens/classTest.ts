@@ -4,6 +4,8 @@ import { createPageSeeder, type PageSeeder } from "@/dev/fixtures/pageSeeder";
 import { startServerForApp } from "@/dev/harness/appServer";
 import { openPhone, type Phone } from "@/dev/harness/phone";
 import { getButton, openClass, openTab, signIn } from "@/dev/harness/teacherActions";
+import { renderScene } from "@/dev/scenes/scene";
+import { renderSheet } from "@/dev/scenes/sheet";
 import type { TestSession } from "@/dev/services/factories";
 import type { TestServer } from "@/dev/services/testServer";
 import { listActivePages } from "@/server/pages/sessionCaptures";
@@ -33,11 +35,28 @@ function createClassroom({ server, phone, seeder }: SignedInApp, session: TestSe
     session,
     addPages: seeder.addPages.bind(null, session),
     addSetAsidePage: seeder.addSetAsidePage.bind(null, session),
+    /** Puts page `pageNo` of the exam before the camera. `seed` selects the handwriting. */
+    async showSheet(pageNo: number, seed = 1) {
+      const sheet = renderSheet({
+        seed,
+        marker: `${session.paperCode}|${pageNo}|${session.pageCount}`,
+      });
+      await phone.showPhoto((await renderScene({ seed: 7, page: sheet })).jpeg);
+    },
     /** Syncs what the test has seeded, and opens Class list. */
     async openClassList() {
       await getButton(page, "Refresh").click();
       await page.getByRole("button", { name: "Refresh", disabled: false }).waitFor();
       await openClass(page, session.className);
+    },
+    /** Includes superseded captures. Oldest first. */
+    listServerCaptures() {
+      return server.db
+        .selectFrom("captures")
+        .selectAll()
+        .where("sessionId", "=", session.id)
+        .orderBy("capturedAt")
+        .execute();
     },
     async listServerPages(rosterNo: number) {
       const pages = await listActivePages(server.db, session.id);
