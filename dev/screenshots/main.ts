@@ -12,7 +12,7 @@ import { REPOSITORY_ROOT } from "@/dev/start/expoCli";
 
 import { writeContactSheets } from "./contactSheet";
 import { writeReadmeImages } from "./readmeImages";
-import { runTour, TOUR_NAMES } from "./runTour";
+import { runTour, TOUR_NAMES, type TourName } from "./runTour";
 import { applyVariant, DEFAULT_VARIANT, type Variant, VARIANTS } from "./variants";
 
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, "out/screenshots");
@@ -35,6 +35,36 @@ function getImagePath(variant: Variant, stateName: string): string {
   return path.join(OUTPUT_DIRECTORY, variant.name, `${stateName}.png`);
 }
 
+async function captureState(page: Page, stateName: string, variants: Variant[]): Promise<void> {
+  await page.locator("[aria-busy=true]:visible").first().waitFor({ state: "hidden" });
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+  for (const variant of variants) {
+    await applyVariant(page, variant);
+    await page.waitForTimeout(LAYOUT_DELAY_MS);
+    await page.screenshot({ path: getImagePath(variant, stateName) });
+  }
+  await applyVariant(page, DEFAULT_VARIANT);
+}
+
+/** Resolves to the names of the tour's states, in order. */
+async function captureTour(
+  tourName: TourName,
+  appUrl: string,
+  variants: Variant[],
+): Promise<string[]> {
+  const stateNames: string[] = [];
+  await runTour(tourName, {
+    appUrl,
+    contextOptions: { deviceScaleFactor: 2 },
+    async onState(page, stateName) {
+      await captureState(page, stateName, variants);
+      stateNames.push(stateName);
+      console.log(`${tourName}: ${stateName}`);
+    },
+  });
+  return stateNames;
+}
+
 async function main(): Promise<void> {
   const { values } = parseArgs({
     options: {
@@ -49,40 +79,18 @@ async function main(): Promise<void> {
     values.variant,
   );
   const variants = VARIANTS.filter(({ name }) => variantNames.includes(name));
-  const stateNames: string[] = [];
-
-  async function captureVariants(page: Page, stateName: string): Promise<void> {
-    await page.locator("[aria-busy=true]:visible").first().waitFor({ state: "hidden" });
-    await page.waitForTimeout(SETTLE_DELAY_MS);
-    for (const variant of variants) {
-      await applyVariant(page, variant);
-      await page.waitForTimeout(LAYOUT_DELAY_MS);
-      await page.screenshot({ path: getImagePath(variant, stateName) });
-    }
-    await applyVariant(page, DEFAULT_VARIANT);
-    stateNames.push(stateName);
-    console.log(stateName);
-  }
 
   await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
   const webApp = await serveWebApp();
-  try {
-    for (const tourName of tourNames) {
-      await runTour(tourName, {
-        appUrl: webApp.url,
-        contextOptions: { deviceScaleFactor: 2 },
-        onState: captureVariants,
-      });
-    }
-  } finally {
-    await webApp.stop();
-    for (const variant of variants) {
-      await writeContactSheets(
-        stateNames.map((stateName) => getImagePath(variant, stateName)),
-        variant,
-        OUTPUT_DIRECTORY,
-      );
-    }
+  // The tours run concurrently, because each spends most of its time waiting for a layout.
+  const tours = tourNames.map((tourName) => captureTour(tourName, webApp.url, variants));
+  await Promise.allSettled(tours);
+  await webApp.stop();
+  const stateNames = (await Promise.all(tours)).flat();
+
+  for (const variant of variants) {
+    const imagePaths = stateNames.map((stateName) => getImagePath(variant, stateName));
+    await writeContactSheets(imagePaths, variant, OUTPUT_DIRECTORY);
   }
   if (values["update-readme"]) await writeReadmeImages(OUTPUT_DIRECTORY);
   console.log(

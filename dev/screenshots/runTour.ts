@@ -3,12 +3,14 @@ import type { BrowserContextOptions, Page } from "playwright-core";
 import { startServerForApp } from "@/dev/harness/appServer";
 import { openPhone } from "@/dev/harness/phone";
 
-import { seedTourSchool } from "./tourSchool";
 import { tourCamera } from "./tours/camera";
 import { tourClass } from "./tours/class";
 import { tourEdgeCases } from "./tours/edgeCases";
 import { tourFirstRun } from "./tours/firstRun";
 import { tourUploads } from "./tours/uploads";
+
+/** Twice Playwright's default, because a busy machine can take that long to process a photo. */
+const STEP_TIMEOUT_MS = 60_000;
 
 const TOURS = {
   "first-run": tourFirstRun,
@@ -34,18 +36,18 @@ export async function runTour(
 ): Promise<void> {
   const server = await startServerForApp(appUrl);
   try {
-    const school = await seedTourSchool(server);
     const phone = await openPhone({
       appUrl,
       serverUrl: server.url,
       contextOptions: { reducedMotion: "reduce", ...contextOptions },
     });
+    phone.page.setDefaultTimeout(STEP_TIMEOUT_MS);
     const recordState = async (stateName: string, expectedText: string | RegExp) => {
       await phone.page.getByText(expectedText).filter({ visible: true }).first().waitFor();
       await onState(phone.page, stateName);
     };
     try {
-      await TOURS[name]({ phone, server, school, recordState });
+      await TOURS[name]({ phone, server, recordState });
     } catch (error) {
       await phone.page.screenshot({ path: `out/failures/${name}-tour.png` });
       throw error;

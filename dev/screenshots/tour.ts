@@ -5,13 +5,11 @@ import { getButton } from "@/dev/harness/teacherActions";
 import type { TestServer } from "@/dev/services/testServer";
 import type { AccountState } from "@/offline/views";
 
-import type { TourSchool } from "./tourSchool";
-
 export interface TourContext {
   /** A fresh install, on the Sign-in screen. */
   phone: Phone;
+  /** Empty: each tour seeds what it needs. */
   server: TestServer;
-  school: TourSchool;
   /** Waits until `expectedText` is visible, then hands the state to the tour's observer. */
   recordState(stateName: string, expectedText: string | RegExp): Promise<void>;
 }

@@ -16,7 +16,8 @@ const UNUSUAL_NAMES = [
 ];
 
 /** Three classes: one half done with every kind of page, one not started and one finished. */
-async function seedTypicalTeacher(server: TestServer, schoolId: string) {
+export async function seedTypicalTeacher(server: TestServer) {
+  const { id: schoolId } = await server.createSchool({ name: DEMO_SCHOOL.name });
   const teacher = await server.createUser({ schoolId, displayName: "Priya Raman" });
   const seeder = createPageSeeder(server, teacher.id);
   const [maths, , science] = await Promise.all(
@@ -51,7 +52,7 @@ async function seedTypicalTeacher(server: TestServer, schoolId: string) {
 }
 
 /** Long and non-Latin names, with a 64-page and a 1-page exam. */
-async function seedEdgeCaseTeacher(server: TestServer) {
+export async function seedEdgeCaseTeacher(server: TestServer) {
   const { id: schoolId } = await server.createSchool({
     name: "St Bartholomew's International Academy of Arts and Sciences",
   });
@@ -80,13 +81,7 @@ async function seedEdgeCaseTeacher(server: TestServer) {
   return teacher;
 }
 
-export async function seedTourSchool(server: TestServer) {
+export async function seedUnassignedTeacher(server: TestServer) {
   const { id: schoolId } = await server.createSchool({ name: DEMO_SCHOOL.name });
-  return {
-    ...(await seedTypicalTeacher(server, schoolId)),
-    edgeCaseTeacher: await seedEdgeCaseTeacher(server),
-    unassignedTeacher: await server.createUser({ schoolId, displayName: "Helen Ortiz" }),
-  };
+  return server.createUser({ schoolId, displayName: "Helen Ortiz" });
 }
-
-export type TourSchool = Awaited<ReturnType<typeof seedTourSchool>>;

@@ -1,5 +1,6 @@
 import { openClass, openStudent, openTab, signIn } from "@/dev/harness/teacherActions";
 import { pressButtons, type Tour } from "@/dev/screenshots/tour";
+import { seedTypicalTeacher } from "@/dev/screenshots/tourSchool";
 
 const tourPageReview: Tour = async ({ phone: { page }, recordState }) => {
   await pressButtons(page, "Page 3, missing");
@@ -20,9 +21,10 @@ const tourPageReview: Tour = async ({ phone: { page }, recordState }) => {
 };
 
 export const tourClass: Tour = async (context) => {
-  const { phone, server, school, recordState } = context;
+  const { phone, server, recordState } = context;
   const { page } = phone;
-  await signIn(page, server.mailbox, school.teacher.email);
+  const { teacher } = await seedTypicalTeacher(server);
+  await signIn(page, server.mailbox, teacher.email);
   await recordState("sessions", "22 of 35 students");
   await openClass(page, "Class 7B");
   await recordState("class-list", "Continue: Chloe");

@@ -1,8 +1,10 @@
 import { openClass, openStudent, openTab, signIn } from "@/dev/harness/teacherActions";
 import { pressButtons, type Tour } from "@/dev/screenshots/tour";
+import { seedEdgeCaseTeacher } from "@/dev/screenshots/tourSchool";
 
-export const tourEdgeCases: Tour = async ({ phone: { page }, server, school, recordState }) => {
-  await signIn(page, server.mailbox, school.edgeCaseTeacher.email);
+export const tourEdgeCases: Tour = async ({ phone: { page }, server, recordState }) => {
+  const teacher = await seedEdgeCaseTeacher(server);
+  await signIn(page, server.mailbox, teacher.email);
   await recordState("long-sessions", "Spelling quiz");
   await openClass(page, "Year 13");
   await recordState("long-class-list", "王小明");

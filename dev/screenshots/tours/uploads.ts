@@ -1,10 +1,12 @@
 import { openClass, openStudent, openTab, signIn } from "@/dev/harness/teacherActions";
 import { overrideAccountState, pressButtons, type Tour } from "@/dev/screenshots/tour";
+import { seedTypicalTeacher } from "@/dev/screenshots/tourSchool";
 
 const COMPLETED_UPLOAD_COUNT = 5;
 
-export const tourUploads: Tour = async ({ phone: { page }, server, school, recordState }) => {
-  await signIn(page, server.mailbox, school.teacher.email);
+export const tourUploads: Tour = async ({ phone: { page }, server, recordState }) => {
+  const { teacher, mathsSessionId } = await seedTypicalTeacher(server);
+  await signIn(page, server.mailbox, teacher.email);
   await openClass(page, "Class 7B");
   await openStudent(page, 5);
   await recordState("student-empty", "0 of 12 pages");
@@ -42,8 +44,8 @@ export const tourUploads: Tour = async ({ phone: { page }, server, school, recor
   await recordState("sessions-offline-low-storage", "Offline — last updated");
   await overrideAccountState(page, { isStorageLow: false });
 
-  const sessionUpdate = server.db.updateTable("sessions").where("id", "=", school.mathsSessionId);
-  await sessionUpdate.set({ closedAt: new Date() }).execute();
+  const sessionUpdate = server.db.updateTable("sessions").where("id", "=", mathsSessionId);
+  await sessionUpdate.set({ closedAt: new Date(), updatedAt: new Date() }).execute();
   await page.context().setOffline(false);
   await openClass(page, "Class 7B");
   await recordState("class-list-closed", "until the office reopens it");
@@ -51,16 +53,14 @@ export const tourUploads: Tour = async ({ phone: { page }, server, school, recor
   await openTab(page, "Uploads");
   await recordState("uploads-refused", "Failed 14");
 
-  await sessionUpdate.set({ closedAt: null }).execute();
-  await page.reload();
+  await sessionUpdate.set({ closedAt: null, updatedAt: new Date() }).execute();
+  await openTab(page, "Sessions");
+  await pressButtons(page, "Refresh");
   await openTab(page, "Uploads");
   await recordState("uploads-done", "You can leave now.");
 
   await openTab(page, "Sessions");
   await openClass(page, "Class 7B");
-  await server.db
-    .deleteFrom("sessionTeachers")
-    .where("sessionId", "=", school.mathsSessionId)
-    .execute();
+  await server.db.deleteFrom("sessionTeachers").where("sessionId", "=", mathsSessionId).execute();
   await recordState("class-list-unassigned", "no longer assigned to you");
 };
