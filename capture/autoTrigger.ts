@@ -3,12 +3,14 @@ import type { VerdictSession } from "@/rules/verdictTypes";
 import type { PageReading } from "@/vision/types";
 
 import { getMarkerWarning, type Hint } from "./hints";
-import type { SheetHistory } from "./sheetHistory";
+import type { SheetHistory, SheetMatch } from "./sheetHistory";
 import type { SheetSignature } from "./sheetSignature";
 
 /** Autofocus can hunt for seconds. Only a blur that outlasts it is put to the teacher. */
 const QUALITY_RETRY_MS = 4000;
 const FRAMING_RETRY_MS = 1500;
+/** Only a teacher who waits for a buzz holds a sheet this long. Its shot then raises a question. */
+const AMBIGUOUS_HOLD_MS = 1500;
 /** A sheet can be swapped between two stills, so one that was passed over is read again. */
 const RECHECK_INTERVAL_MS = 2000;
 /** One still can miss the page because of a shake or a passing hand. */
@@ -36,7 +38,8 @@ interface Defect {
 /** Decides which steady stills become hands-free shots. */
 export class AutoTrigger {
   private emptyStillCount = 0;
-  private firstDefectAt: number | null = null;
+  /** When the undecided sheet in view was first read, since it last moved. */
+  private firstSeenAt: number | null = null;
   private decidedAt: number | null = null;
   private expectsMarker = true;
 
@@ -49,7 +52,7 @@ export class AutoTrigger {
   }
 
   reset(): void {
-    this.firstDefectAt = null;
+    this.firstSeenAt = null;
     this.decidedAt = null;
   }
 
@@ -65,20 +68,19 @@ export class AutoTrigger {
     const warning = reading.marker && getMarkerWarning(reading.marker, session);
     if (warning) return this.recordDecision({ shouldShoot: false, hint: warning }, seenAt);
 
-    const isRepeat =
-      isNamedPageFiled(reading.marker, session) ||
-      this.history.isRepeat(signature, sheet.studentId);
-    if (isRepeat) {
-      return this.recordDecision({ shouldShoot: false, hint: { kind: "captured" } }, seenAt);
-    }
+    const match = this.history.classifySheet(signature, sheet.studentId, session.exam.pageCount);
+    const repeatHint = getRepeatHint(match, sheet, session);
+    if (repeatHint) return this.recordDecision({ shouldShoot: false, hint: repeatHint }, seenAt);
 
     const defect = this.findDefect(sheet);
-    if (defect) {
-      this.firstDefectAt ??= seenAt;
-      // A defect also spoils the comparison, so it could disguise the sheet that was just shot.
-      const shouldRetry =
-        seenAt - this.firstDefectAt < defect.retryMs || this.history.mayBeSheetInView(signature);
-      if (shouldRetry) return { shouldShoot: false, hint: defect.hint };
+    this.firstSeenAt ??= seenAt;
+    const heldMs = seenAt - this.firstSeenAt;
+    // A defect also spoils the comparison, so it could disguise the sheet that was just shot.
+    if (defect && (heldMs < defect.retryMs || this.history.mayBeSheetInView(signature))) {
+      return { shouldShoot: false, hint: defect.hint };
+    }
+    if (match === "ambiguous" && heldMs < AMBIGUOUS_HOLD_MS) {
+      return { shouldShoot: false, hint: { kind: "hold_still", pageNo } };
     }
 
     this.expectsMarker = reading.marker !== null;
@@ -86,7 +88,7 @@ export class AutoTrigger {
   }
 
   private recordDecision(decision: TriggerDecision, decidedAt: number): TriggerDecision {
-    this.firstDefectAt = null;
+    this.firstSeenAt = null;
     this.decidedAt = decidedAt;
     return decision;
   }
@@ -114,6 +116,29 @@ export class AutoTrigger {
       return { hint: holdStillHint, retryMs: FRAMING_RETRY_MS };
     }
     return null;
+  }
+}
+
+/** Returns why the sheet needs no shot, or null if it may need one. */
+function getRepeatHint(
+  match: SheetMatch,
+  { reading, studentId }: SteadySheet,
+  session: VerdictSession,
+): Hint | null {
+  if (isNamedPageFiled(reading.marker, session)) return { kind: "captured" };
+
+  switch (match) {
+    case "new":
+    case "ambiguous":
+      return null;
+    case "filed":
+      return { kind: "already_filed" };
+    case "discarded":
+      return { kind: "discarded" };
+    case "latest": {
+      const student = session.students.find(({ id }) => id === studentId);
+      return { kind: student?.progress.status === "complete" ? "next_student" : "captured" };
+    }
   }
 }
 

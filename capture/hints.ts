@@ -13,7 +13,8 @@ const MIN_BRIGHTNESS = 0.25;
 /** The one piece of advice shown over the preview. */
 export type Hint =
   | { kind: "find_page" | "move_closer" | "move_back" | "more_light" | "move_hand" }
-  | { kind: "avoid_glare" | "no_number" | "captured" | "idle" }
+  | { kind: "avoid_glare" | "no_number" | "idle" }
+  | { kind: "captured" | "next_student" | "already_filed" | "discarded" }
   | { kind: "hold_still" | "ready"; pageNo: number | null }
   | { kind: "wrong_paper"; paperCode: string }
   | { kind: "other_class"; className: string };

@@ -2,16 +2,30 @@ import { haveCompatibleNumbers, isSameSheet, type SheetSignature } from "./sheet
 
 export interface SheetRecord extends SheetSignature {
   studentId: string;
+  isDiscarded: boolean;
 }
+
+/** How a sheet relates to those that were already shot. */
+export type SheetMatch =
+  | "new"
+  /** The sheet of the current student's latest shot, which has not left the view. */
+  | "latest"
+  /** Filed earlier in this booklet, or left in view from the previous one. */
+  | "filed"
+  /** Its shot was discarded or undone, and it has not left the view. */
+  | "discarded"
+  /** Either a sheet that was already shot, or another student's with nearly the same writing. */
+  | "ambiguous";
 
 /** The sheets of the booklet in hand, so that hands-free shoots each of them once. */
 export class SheetHistory {
+  /** In the order of filing. */
   private filedRecords: SheetRecord[] = [];
   /** The sheet of the latest shot, until it is known to have left the view. */
   private recordInView: SheetRecord | null = null;
 
   recordShot(signature: SheetSignature, studentId: string): SheetRecord {
-    this.recordInView = { ...signature, studentId };
+    this.recordInView = { ...signature, studentId, isDiscarded: false };
     return this.recordInView;
   }
 
@@ -21,6 +35,11 @@ export class SheetHistory {
     this.retainFiled((other) => other.studentId === studentId && other.pageNo !== record.pageNo);
     // Without a number, a nearly blank sheet would match every other blank page.
     if (record.pageNo !== null) this.filedRecords.push(record);
+  }
+
+  markDiscarded(record: SheetRecord): void {
+    record.isDiscarded = true;
+    this.retainFiled((other) => other !== record);
   }
 
   /** A sheet that is dropped here can be shot again, once it has left the view. */
@@ -52,28 +71,42 @@ export class SheetHistory {
     );
   }
 
-  /** Whether the sheet has not left the view since its shot, or is filed under `studentId`. */
-  isRepeat(signature: SheetSignature, studentId: string): boolean {
-    // Page 1 may open the next booklet, so a doubtful one is shot and questioned, not skipped.
-    const mayOpenBooklet = signature.pageNo === 1;
-
-    if (this.recordInView) {
-      const expectsNewSheet = mayOpenBooklet && this.recordInView.studentId !== studentId;
-      const tolerance = expectsNewSheet ? "moved" : "obscured";
-      if (isSameSheet(this.recordInView, signature, tolerance)) return true;
-    }
-    return this.filedRecords.some(
-      (record) =>
-        record.studentId === studentId &&
-        isSameSheet(record, signature, mayOpenBooklet ? "exact" : "moved"),
+  classifySheet(signature: SheetSignature, studentId: string, pageCount: number): SheetMatch {
+    const record = this.recordInView;
+    const filedRecord = this.filedRecords.find(
+      (other) => other.studentId === studentId && isSameSheet(other, signature, "moved"),
     );
+
+    if (record && isSameSheet(record, signature, "obscured")) {
+      if (!record.isDiscarded) {
+        const isSameStudent = record.studentId === studentId;
+        const expectsNextBooklet = !isSameStudent || pageCount === 1;
+        if (expectsNextBooklet && !isSameSheet(record, signature, "moved")) return "ambiguous";
+        return isSameStudent ? "latest" : "filed";
+      }
+      const hasGainedPageNo = record.pageNo === null && signature.pageNo !== null;
+      if (!hasGainedPageNo) return filedRecord ? "filed" : "discarded";
+    }
+    if (!filedRecord) return "new";
+    return this.mayOpenNextBooklet(filedRecord, pageCount) ? "ambiguous" : "filed";
   }
 
   resemblesOtherStudentsSheet(signature: SheetSignature, studentId: string): boolean {
-    return this.filedRecords.some(
-      (record) =>
+    return this.filedRecords.some((record) => {
+      // Without edges the writing cannot be compared, so the latest sheet is known by its number.
+      const lacksEdges = !record.inkMap || !signature.inkMap;
+      const isObscured =
+        record === this.recordInView || (lacksEdges && record === this.filedRecords.at(-1));
+      return (
         record.studentId !== studentId &&
-        isSameSheet(record, signature, record === this.recordInView ? "obscured" : "moved"),
-    );
+        isSameSheet(record, signature, isObscured ? "obscured" : "moved")
+      );
+    });
+  }
+
+  /** Whether a return to `record`'s page is also how the next booklet would begin. */
+  private mayOpenNextBooklet(record: SheetRecord, pageCount: number): boolean {
+    const isOpeningPage = record.pageNo === 1 || record === this.filedRecords[0];
+    return isOpeningPage && (pageCount === 1 || record !== this.filedRecords.at(-1));
   }
 }

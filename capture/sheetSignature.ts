@@ -4,7 +4,6 @@ import { computeInkMap, countDifferentBlocks, type InkMap, rotateInkMapHalfTurn 
 
 /** How many blocks may differ between two stills of one sheet. */
 const MAX_BLOCK_COUNTS = {
-  exact: 0,
   moved: 2,
   /** By a fingertip, a pen or a hard shadow. */
   obscured: 12,

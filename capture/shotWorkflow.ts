@@ -149,7 +149,7 @@ export class ShotWorkflow implements ShotSink {
     const { account, sessionId, history } = this.options;
     return this.runWrite(async () => {
       await account.corrections.undoShot({ id, sessionId });
-      history.retainFiled((other) => other !== record);
+      if (record) history.markDiscarded(record);
       this.selectStudent(filing.studentId);
       this.store.setState({ latestShot: null });
     });
@@ -236,6 +236,8 @@ export class ShotWorkflow implements ShotSink {
 
   private async deleteShot({ id }: PendingShot): Promise<void> {
     await this.options.account.shots.discardShot(id);
+    const record = this.pendingRecords.get(id);
+    if (record) this.options.history.markDiscarded(record);
     this.pendingRecords.delete(id);
   }
 

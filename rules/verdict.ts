@@ -54,7 +54,11 @@ export function decideVerdict(
   };
   const verdict = resolveDuplicates(filing, facts, answers, session);
   if (verdict.kind === "duplicate" && isStudentAssumed && !verdict.identicalPage) {
-    return { ...verdict, restart: detectRestart(student, slot.pageNo, session.exam.pageCount) };
+    const options = {
+      pageCount: session.exam.pageCount,
+      isHandsFree: facts.handsFree !== undefined,
+    };
+    return { ...verdict, restart: detectRestart(student, slot.pageNo, options) };
   }
   return verdict;
 }

@@ -44,7 +44,7 @@ export function isJumpToOpening(
 export function detectRestart(
   student: VerdictStudent,
   pageNo: number,
-  pageCount: number,
+  { pageCount, isHandsFree }: { pageCount: number; isHandsFree: boolean },
 ): { filedPageIds: string[] } | null {
   if (pageNo === 1 || isJumpToOpening(student, pageNo, pageCount)) return { filedPageIds: [] };
 
@@ -54,7 +54,12 @@ export function detectRestart(
   const hasRestarted =
     (precedingPageNo > pageNo || precedingPageNo === pageCount) &&
     leadingPages.every((page, index) => page.pageNo === index + 1);
-  return hasRestarted ? { filedPageIds: leadingPages.map((page) => page.id) } : null;
+  if (hasRestarted) return { filedPageIds: leadingPages.map((page) => page.id) };
+
+  // Hands-free passes over a student's own filed pages, and may have missed the opening of the next.
+  const followsCompleteBooklet =
+    student.progress.status === "complete" && pageNo !== pages.at(-1)?.pageNo;
+  return isHandsFree && followsCompleteBooklet ? { filedPageIds: [] } : null;
 }
 
 /** Whether `pageNo`, the first page after a change of student, may still be `previous`'s. */

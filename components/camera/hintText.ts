@@ -30,6 +30,12 @@ export function describeHint(hint: Hint): { text: string; tone: HintTone } {
       return { text: prefixPageNo(hint.pageNo, "Ready"), tone: "complete" };
     case "captured":
       return { text: "Show the next page", tone: "complete" };
+    case "next_student":
+      return { text: "Done · tap Next student", tone: "complete" };
+    case "already_filed":
+      return { text: "Already taken · if not, press the shutter", tone: "accent" };
+    case "discarded":
+      return { text: "Not kept · press the shutter to retake", tone: "accent" };
     case "wrong_paper":
       return { text: `Wrong paper: ${hint.paperCode}`, tone: "flagged" };
     case "other_class":

@@ -30,6 +30,14 @@ describe("Next student was forgotten", () => {
     });
   });
 
+  test("in hands-free, a middle page after a complete booklet opens a new one", () => {
+    const session = createSession({ ann: { pages: listRange(1, 12) } });
+    expect(decideVerdict(createHandsFreeFacts("MTH7B2|3|12"), [], session)).toMatchObject({
+      kind: "duplicate",
+      restart: { filedPageIds: [] },
+    });
+  });
+
   test("the second sheet of a one-page exam opens a new booklet", () => {
     const session = createSession({ ann: { pages: [1] } }, 1);
     expect(decideVerdict(createFacts("MTH7B2|1|1"), [], session)).toMatchObject({

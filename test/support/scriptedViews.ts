@@ -8,7 +8,7 @@ import {
 } from "@/dev/standins/phone/labelledImages";
 import { WHOLE_PHOTO } from "@/dev/standins/phone/labelledShot";
 import { parseMarker } from "@/rules/marker";
-import type { PageReader, PageReading, Quad } from "@/vision/types";
+import type { GrayImage, PageReader, PageReading, Quad } from "@/vision/types";
 
 import type { CameraView } from "./fakeCamera";
 
@@ -21,6 +21,8 @@ export interface ViewScript extends Partial<
   markerText?: string | null;
   /** Selects the handwriting. */
   writer?: string;
+  /** Selects the writing in one small field, such as a name or a fingertip would cover. */
+  nameField?: string;
   hasEdges?: boolean;
   /** The page's position and size, in fractions of the frame. */
   offset?: number;
@@ -48,6 +50,19 @@ export function createView(
 
 export const EMPTY_DESK = createView(null, { hasEdges: false });
 
+/** Noise that stands for handwriting, on an A4 page at one pixel per millimetre. */
+function createOverview(writer: string, nameField: string): GrayImage {
+  const width = 210;
+  const height = 297;
+  const pageRandom = createRandom(1, writer);
+  const fieldRandom = createRandom(2, nameField);
+  const data = new Uint8Array(width * height).map(() => pageRandom.integer(100, 255));
+  for (let y = 25; y < 45; y++) {
+    for (let x = 25; x < 105; x++) data[y * width + x] = fieldRandom.integer(100, 255);
+  }
+  return { width, height, data };
+}
+
 let openedPhotoCount = 0;
 
 export const scriptedPageReader: PageReader = {
@@ -57,6 +72,7 @@ export const scriptedPageReader: PageReader = {
     const {
       markerText,
       writer = "ann",
+      nameField = writer,
       hasEdges = true,
       offset = 0,
       size = 0.8,
@@ -89,14 +105,7 @@ export const scriptedPageReader: PageReader = {
       ...photo,
       readPreview: async () => ({ ...reading, brightness, frame }),
       readPage: async () => reading,
-      async readOverview() {
-        const random = createRandom(1, writer);
-        return {
-          width: 210,
-          height: 297,
-          data: new Uint8Array(210 * 297).map(() => random.integer(100, 255)),
-        };
-      },
+      readOverview: async () => createOverview(writer, nameField),
     };
   },
 };
