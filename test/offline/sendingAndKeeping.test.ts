@@ -118,6 +118,8 @@ test("drains after a kill at any I/O operation between the shutter and the recei
     phone.hardware.interceptIo = ({ run }) => run();
     await phone.restartApp();
     await phone.client.drainQueue();
+    // An upload of the killed app must not arrive after the next iteration has emptied the server.
+    await Promise.allSettled(phone.uploadPage.mock.results.map(({ value }) => value));
     const isFiled = wasAccepted || phone.jobs.length > 0;
     expect(await listStoredLabels()).toEqual(isFiled ? ["page 1"] : []);
     expect(phone.state.queue.unsentPageCount).toBe(0);
