@@ -1,4 +1,5 @@
 import type { Marker } from "@/rules/marker";
+import { isExtraSheet } from "@/rules/status";
 import type { VerdictSession } from "@/rules/verdictTypes";
 import type { PageReading } from "@/vision/types";
 
@@ -147,7 +148,8 @@ function isNamedPageFiled(marker: Marker | null, session: VerdictSession): boole
   if (!marker?.bookletId) return false;
   return session.students.some(({ pages }) =>
     pages.some(
-      ({ bookletId, pageNo }) => bookletId === marker.bookletId && pageNo === marker.pageNo,
+      (page) =>
+        page.bookletId === marker.bookletId && page.pageNo === marker.pageNo && !isExtraSheet(page),
     ),
   );
 }

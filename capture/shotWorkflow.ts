@@ -108,7 +108,7 @@ export class ShotWorkflow implements ShotSink {
       .then((result) => {
         if (result.verdict.kind !== "accepted") this.options.playFeedback("problem");
         this.pendingRecords.set(result.shotId, record);
-        this.applyResult(result, context.studentId);
+        this.applyResult(result, context);
       })
       .catch((error: unknown) => {
         history.clearView();
@@ -199,10 +199,13 @@ export class ShotWorkflow implements ShotSink {
     // A shot left over from another student must not redirect the camera that was opened for this one.
     const isLeftover =
       !this.pendingRecords.has(shot.id) && shot.facts.studentId !== this.store.getState().studentId;
-    if (!isLeftover) this.applyResult(result, shot.facts.studentId);
+    if (!isLeftover) this.applyResult(result, shot.facts);
   }
 
-  private applyResult({ shotId, verdict }: ShotResult, shotStudentId: string): void {
+  private applyResult(
+    { shotId, verdict }: ShotResult,
+    context: Pick<ShotContext, "studentId" | "intent">,
+  ): void {
     const session = this.getSession();
     if (verdict.kind !== "accepted" || !session) return;
 
@@ -216,10 +219,10 @@ export class ShotWorkflow implements ShotSink {
     const isSameBooklet = this.previousFiling?.studentId === filing.studentId;
     this.previousFiling = filing;
     this.options.playFeedback(outcome.feedback);
-    this.store.setState(({ studentId, notice }) => ({
+    this.store.setState(({ studentId, intent, notice }) => ({
       // The teacher may have moved on during the save. Only a redirected shot overrides that.
-      studentId: filing.studentId === shotStudentId ? studentId : filing.studentId,
-      intent: { kind: "page" },
+      studentId: filing.studentId === context.studentId ? studentId : filing.studentId,
+      intent: context.intent.kind === "page" ? intent : { kind: "page" },
       latestShot: { id: shotId, filing, record },
       notice: outcome.notice ?? (isSameBooklet && notice?.kind === "pages_missing" ? notice : null),
     }));

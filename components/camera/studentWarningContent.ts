@@ -24,7 +24,7 @@ function formatDoubt(doubt: OwnerDoubt, name: string): string {
     case "other_owner":
       return `It is from the booklet of ${name}.`;
     case "previous_booklet":
-      return `You have moved on, but it may still be from the booklet of ${name}.`;
+      return `You have moved on, but it may still be from the booklet of ${name}. Check the name on it.`;
     case "follows_pending_shot":
       return "It was taken while the last question was still open.";
   }

@@ -33,6 +33,16 @@ describe("while a save is slow", () => {
     expect(rig.feedback).toEqual([]);
   });
 
+  test("an extra sheet that is requested meanwhile stays requested", async () => {
+    const rig = await startCaptureRig();
+    delayPhotoWrites(rig);
+    await rig.showView(createView("MTH7B2|1|12"));
+    rig.workflow.setIntent({ kind: "extra", afterPageNo: 1 });
+    await rig.advanceTime(2 * SLOW_WRITE_MS);
+
+    expect(rig.workflow.store.getState().intent).toEqual({ kind: "extra", afterPageNo: 1 });
+  });
+
   test("a change of student moves neither the shot nor the screen back", async () => {
     const rig = await startCaptureRig();
     delayPhotoWrites(rig);
@@ -119,6 +129,15 @@ describe("named booklets", () => {
       studentId: "cai",
       notice: { kind: "pages_missing", studentId: "ann", pageNos: [2, 3] },
     });
+  });
+
+  test("an extra sheet from the booklet does not stand in for the page that it follows", async () => {
+    const rig = await startWithBooklets(["ann"]);
+    rig.workflow.setIntent({ kind: "extra", afterPageNo: 2 });
+    await rig.pressShutter(createView("MTH7B2|3|3|ann1"));
+    await rig.showView(createView("MTH7B2|2|3|ann1"));
+
+    expect(rig.workflow.getSession()?.students[0].progress.missingPageNos).toEqual([3]);
   });
 
   test("a booklet that is given away takes its later pages along", async () => {

@@ -31,10 +31,19 @@ describe("when Next student is forgotten", () => {
     expect(rig.listPendingShots()).toMatchObject([NEW_BOOKLET_QUESTION]);
   });
 
-  test("a one-page sheet that differs only by its name is questioned on a pile", async () => {
+  test("a one-page sheet that differs by one short answer is questioned on a pile", async () => {
     const rig = await startCaptureRig({ pageCount: 1 });
     await rig.showView(createView(ONLY_PAGE));
-    await rig.showView(createView(ONLY_PAGE, { nameField: "ben" }), LONG_HOLD_MS);
+    await rig.showView(createView(ONLY_PAGE, { shortAnswer: "ben" }), LONG_HOLD_MS);
+
+    expect(rig.listPendingShots()).toMatchObject([NEW_BOOKLET_QUESTION]);
+  });
+
+  test("an identical one-page sheet is questioned after the desk was bare", async () => {
+    const rig = await startCaptureRig({ pageCount: 1 });
+    await rig.showView(createView(ONLY_PAGE));
+    await rig.showView(EMPTY_DESK, 3000);
+    await rig.showView(createView(ONLY_PAGE), LONG_HOLD_MS);
 
     expect(rig.listPendingShots()).toMatchObject([NEW_BOOKLET_QUESTION]);
   });
@@ -51,7 +60,7 @@ describe("after Next student", () => {
   test("a nearly blank page with the number of the last shot is questioned", async () => {
     const rig = await startWithPages([4]);
     rig.workflow.selectStudent("ben");
-    await rig.showView(createView("MTH7B2|4|4", { nameField: "ben" }), LONG_HOLD_MS);
+    await rig.showView(createView("MTH7B2|4|4", { shortAnswer: "ben" }), LONG_HOLD_MS);
 
     expect(rig.listPendingShots()).toMatchObject([OWNER_QUESTION]);
   });

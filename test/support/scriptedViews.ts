@@ -21,8 +21,8 @@ export interface ViewScript extends Partial<
   markerText?: string | null;
   /** Selects the handwriting. */
   writer?: string;
-  /** Selects the writing in one small field, such as a name or a fingertip would cover. */
-  nameField?: string;
+  /** Selects the writing in one field of 80 by 20 mm. */
+  shortAnswer?: string;
   hasEdges?: boolean;
   /** The page's position and size, in fractions of the frame. */
   offset?: number;
@@ -51,11 +51,11 @@ export function createView(
 export const EMPTY_DESK = createView(null, { hasEdges: false });
 
 /** Noise that stands for handwriting, on an A4 page at one pixel per millimetre. */
-function createOverview(writer: string, nameField: string): GrayImage {
+function createOverview(writer: string, shortAnswer: string): GrayImage {
   const width = 210;
   const height = 297;
   const pageRandom = createRandom(1, writer);
-  const fieldRandom = createRandom(2, nameField);
+  const fieldRandom = createRandom(2, shortAnswer);
   const data = new Uint8Array(width * height).map(() => pageRandom.integer(100, 255));
   for (let y = 25; y < 45; y++) {
     for (let x = 25; x < 105; x++) data[y * width + x] = fieldRandom.integer(100, 255);
@@ -72,7 +72,7 @@ export const scriptedPageReader: PageReader = {
     const {
       markerText,
       writer = "ann",
-      nameField = writer,
+      shortAnswer = writer,
       hasEdges = true,
       offset = 0,
       size = 0.8,
@@ -105,7 +105,7 @@ export const scriptedPageReader: PageReader = {
       ...photo,
       readPreview: async () => ({ ...reading, brightness, frame }),
       readPage: async () => reading,
-      readOverview: async () => createOverview(writer, nameField),
+      readOverview: async () => createOverview(writer, shortAnswer),
     };
   },
 };
