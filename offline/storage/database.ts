@@ -7,6 +7,8 @@ const CONNECTION_SETTINGS_SQL = `
   PRAGMA busy_timeout = 5000;
   -- The teacher waits for the backup of each photo, which large pages make several times faster.
   PRAGMA page_size = 65536;
+  -- In KiB. The default would hold only 31 pages, too few for the clean-up's join.
+  PRAGMA cache_size = -16000;
   PRAGMA journal_mode = WAL;
   -- In pages. Keeps the log near 4 MiB.
   PRAGMA wal_autocheckpoint = 64;
