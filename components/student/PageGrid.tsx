@@ -21,8 +21,8 @@ interface PageGridProps {
 
 /** A short exam gets larger cells. */
 function getColumnCount(slotCount: number, width: number): number {
-  if (width >= TABLET_MIN_WIDTH) return slotCount <= 12 ? 4 : 6;
   if (slotCount <= 2) return 2;
+  if (width >= TABLET_MIN_WIDTH) return slotCount <= 12 ? 4 : 6;
   return slotCount <= 6 ? 3 : 4;
 }
 
@@ -45,16 +45,15 @@ export function PageGrid({ pageCount, pages, onOpenSlot }: PageGridProps) {
 
   // In a long exam, keeps the cell that was just filled in view.
   const listRef = useRef<FlatList<PageSlot>>(null);
-  const latestRowIndex = Math.floor(
-    findSlotIndex(slots, 1, findLatestPage(pages)?.id) / columnCount,
-  );
-  const scrolledRowIndex = useRef(latestRowIndex);
+  const latestSlotIndex = findSlotIndex(slots, 1, findLatestPage(pages)?.id);
+  const scrolledSlotIndex = useRef(latestSlotIndex);
   useFocusEffect(
     useCallback(() => {
-      if (scrolledRowIndex.current === latestRowIndex) return;
-      scrolledRowIndex.current = latestRowIndex;
-      listRef.current?.scrollToIndex({ index: latestRowIndex, viewPosition: 0.5, animated: false });
-    }, [latestRowIndex]),
+      if (scrolledSlotIndex.current === latestSlotIndex) return;
+      scrolledSlotIndex.current = latestSlotIndex;
+      const rowIndex = Math.floor(latestSlotIndex / columnCount);
+      listRef.current?.scrollToIndex({ index: rowIndex, viewPosition: 0.5, animated: false });
+    }, [columnCount, latestSlotIndex]),
   );
 
   return (
