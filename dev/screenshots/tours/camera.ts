@@ -49,7 +49,7 @@ export const tourCamera: Tour = async (context) => {
   await pressButtons(page, "Capture");
   await recordState("camera-offer", "Try Hands-free");
   await pressButtons(page, "Not now");
-  await recordState("camera", "Page 9 · ready");
+  await recordState("camera", /\bready$/i);
   await page.getByRole("switch", { name: "Hands-free" }).click();
   await recordState("camera-hands-free", "8 of 12 pages");
   await page.getByRole("switch", { name: "Hands-free" }).click();
