@@ -1,4 +1,4 @@
-import type { PageSampler as FooterSampler } from "./footer/types";
+import type { FooterSampler } from "./footer/types";
 import { extractGreen } from "./grayImage";
 import { orientGeometry } from "./pageGeometry";
 import type { PageSampler } from "./skia/sampler";

@@ -1,3 +1,4 @@
+import type { Box } from "./box";
 import type { GrayImage, RgbaImage } from "./types";
 
 /** The mean of the three channels, as in the stored page. */
@@ -27,23 +28,6 @@ export function orientImage(image: GrayImage, topSideIndex: number): GrayImage {
     for (let y = 0; y < height; y++) data[index++] = source[y * width + x];
   }
   return orientImage({ data, width: height, height: width }, topSideIndex - 1);
-}
-
-/** Integer pixel bounds. `right` and `bottom` are exclusive. */
-export interface Box {
-  left: number;
-  top: number;
-  right: number;
-  bottom: number;
-}
-
-export function padBox({ left, top, right, bottom }: Box, padding: number): Box {
-  return {
-    left: left - padding,
-    top: top - padding,
-    right: right + padding,
-    bottom: bottom + padding,
-  };
 }
 
 /** Summarises the part of `box` that lies inside `image`. */

@@ -35,3 +35,16 @@ export function limitSize({ width, height }: Size, maxLongSide: number): Size {
   if (Math.max(width, height) <= maxLongSide) return { width, height };
   return createSize(width / height, maxLongSide);
 }
+
+export function applySoftmax(logits: ArrayLike<number>): number[] {
+  let max = -Infinity;
+  for (let index = 0; index < logits.length; index++) if (logits[index] > max) max = logits[index];
+
+  const exponentials: number[] = [];
+  let sum = 0;
+  for (let index = 0; index < logits.length; index++) {
+    exponentials[index] = Math.exp(logits[index] - max);
+    sum += exponentials[index];
+  }
+  return exponentials.map((value) => value / sum);
+}

@@ -3,7 +3,7 @@ import { estimateIllumination } from "./illumination";
 import { createSize } from "./math";
 import { PAGE_LONG_SIDE_MM, type PageRegion, WHOLE_PAGE } from "./pageGeometry";
 import type { PageSampler } from "./skia/sampler";
-import type { GrayImage, PageGeometry, Point, Size } from "./types";
+import type { GrayImage, PageGeometry, Point } from "./types";
 
 /** The side of a cell, in millimetres and in overview pixels. */
 export const CELL_SIZE = 3;
@@ -18,7 +18,8 @@ export interface PageOverview {
   ink: GrayImage;
 }
 
-function summarizeCells({ data, width }: GrayImage, cellCount: Size) {
+function summarizeCells({ data, width, height }: GrayImage) {
+  const cellCount = { width: width / CELL_SIZE, height: height / CELL_SIZE };
   const maxima = new Uint8Array(cellCount.width * cellCount.height);
   const sums = new Uint16Array(maxima.length);
   for (let row = 0, cell = 0; row < cellCount.height; row++) {
@@ -59,14 +60,22 @@ function measureInk(cellSums: Uint16Array, illumination: GrayImage): GrayImage {
   return { data, width, height };
 }
 
+/** Flattens the page at one pixel per millimetre, to a whole number of cells. */
+export function sampleOverviewPixels(
+  samplePage: PageSampler,
+  geometry: Required<PageGeometry>,
+): GrayImage {
+  const cellCount = createSize(geometry.aspectRatio, PAGE_LONG_SIDE_MM / CELL_SIZE);
+  const size = { width: cellCount.width * CELL_SIZE, height: cellCount.height * CELL_SIZE };
+  return convertToGray(samplePage(geometry, WHOLE_PAGE, size));
+}
+
 export function createPageOverview(
   samplePage: PageSampler,
   geometry: Required<PageGeometry>,
 ): PageOverview {
-  const cellCount = createSize(geometry.aspectRatio, PAGE_LONG_SIDE_MM / CELL_SIZE);
-  const size = { width: cellCount.width * CELL_SIZE, height: cellCount.height * CELL_SIZE };
-  const pixels = convertToGray(samplePage(geometry, WHOLE_PAGE, size));
-  const { maxima, sums } = summarizeCells(pixels, cellCount);
+  const pixels = sampleOverviewPixels(samplePage, geometry);
+  const { maxima, sums } = summarizeCells(pixels);
   const illumination = estimateIllumination(maxima);
   return { geometry, pixels, illumination, ink: measureInk(sums, illumination) };
 }

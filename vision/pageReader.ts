@@ -4,7 +4,7 @@ import type { ImageCodec } from "./codec";
 import { limitSize } from "./math";
 import { openValidImage } from "./openImage";
 import { isConvexClockwise, resolveGeometry } from "./pageGeometry";
-import { createPageOverview } from "./pageOverview";
+import { createPageOverview, sampleOverviewPixels } from "./pageOverview";
 import { loadPhotoImages, type PhotoImages } from "./photoImages";
 import { readPage, readPreview } from "./readPage";
 import { renderCleanPage, type RenderPlan } from "./renderPage";
@@ -34,28 +34,24 @@ async function encodePage(skia: SkiaApi, codec: ImageCodec, page: SkImage): Prom
   }
 }
 
-function createOverview({ skia, reduced, photoSize }: PhotoImages, geometry: PageGeometry) {
-  const samplePage = createPageSampler(skia, [reduced], photoSize);
-  return createPageOverview(samplePage, resolveGeometry(geometry, photoSize));
-}
-
-/** Halves the reduced image first, so that thin strokes look the same in every shot of a page. */
+/** Samples the coarse image, so that thin strokes look the same in every shot of a page. */
 function readOverview(images: PhotoImages, geometry: PageGeometry): GrayImage {
-  const { width, height } = getImageSize(images.reduced);
-  const halfSize = { width: Math.ceil(width / 2), height: Math.ceil(height / 2) };
-  return runInScope((track) => {
-    const reduced = track(scaleImage(images.skia, images.reduced, halfSize));
-    return createOverview({ ...images, reduced }, geometry).pixels;
-  });
+  const { skia, photoSize } = images;
+  const samplePage = createPageSampler(skia, [images.getCoarse()], photoSize);
+  return sampleOverviewPixels(samplePage, resolveGeometry(geometry, photoSize));
 }
 
-function createRenderPlan(images: PhotoImages, geometry: PageGeometry): RenderPlan {
+function createRenderPlan(
+  { skia, reduced, photoSize }: PhotoImages,
+  geometry: PageGeometry,
+): RenderPlan {
   if (!isConvexClockwise(geometry.corners)) {
     throw new RangeError(
       `corners must be convex and clockwise: ${JSON.stringify(geometry.corners)}`,
     );
   }
-  return createOverview(images, geometry);
+  const samplePage = createPageSampler(skia, [reduced], photoSize);
+  return createPageOverview(samplePage, resolveGeometry(geometry, photoSize));
 }
 
 async function renderPage(images: PhotoImages, codec: ImageCodec, plan: RenderPlan) {

@@ -18,9 +18,9 @@ import { detectGlare } from "./quality/glare";
 import { detectOcclusion } from "./quality/occlusion";
 import { samplePageSurface } from "./quality/surface";
 import type { RenderPlan } from "./renderPage";
-import { getImageSize, readPixels, readScaledPixels } from "./skia/images";
+import { readPixels, readScaledPixels } from "./skia/images";
 import { createPageSampler } from "./skia/sampler";
-import type { PageReading, PreviewReading } from "./types";
+import type { PageReading, PreviewReading, RgbaImage } from "./types";
 
 export interface PageAnalysis {
   reading: PageReading;
@@ -28,10 +28,17 @@ export interface PageAnalysis {
   plan: RenderPlan;
 }
 
-function locatePage({ skia, reduced, photoSize }: PhotoImages, effort: OutlineEffort) {
-  const frameSize = limitSize(photoSize, OUTLINE_FRAME_LONG_SIDE[effort]);
-  const frame = readScaledPixels(skia, reduced, frameSize);
-  const detail = readPixels(reduced, getImageSize(reduced));
+function readFrame(images: PhotoImages, effort: OutlineEffort): RgbaImage {
+  const size = limitSize(images.photoSize, OUTLINE_FRAME_LONG_SIDE[effort]);
+  return effort === "shot"
+    ? readPixels(images.getCoarse(), size)
+    : readScaledPixels(images.skia, images.reduced, size);
+}
+
+function locatePage(images: PhotoImages, effort: OutlineEffort) {
+  const { photoSize } = images;
+  const frame = readFrame(images, effort);
+  const detail = images.getReducedPixels();
   const outline = findPageOutline({ photoSize, frame, detail, effort });
   const geometry = outline
     ? createOutlineGeometry(outline, photoSize)

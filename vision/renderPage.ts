@@ -5,7 +5,12 @@ import { projectGrid, WHOLE_PAGE } from "./pageGeometry";
 import type { PageOverview } from "./pageOverview";
 import type { SkiaApi } from "./skia/api";
 import { createSurface } from "./skia/images";
-import { createGridPositions, drawMesh, type GrayTransform } from "./skia/mesh";
+import {
+  createGridPositions,
+  createTriangleIndices,
+  drawMesh,
+  type GrayTransform,
+} from "./skia/mesh";
 import type { Size } from "./types";
 
 const PAGE_LONG_SIDE = 2000;
@@ -84,6 +89,7 @@ export async function renderCleanPage(
   const positions = createGridPositions(size, cellCount);
   const photoPoints = projectGrid(geometry, WHOLE_PAGE, cellCount);
   const { colors, grayTransform } = createLightCorrection(plan);
+  const bandIndices = createTriangleIndices({ width: cellCount.width, height: BAND_ROW_COUNT });
 
   const surface = createSurface(skia, size);
   try {
@@ -92,10 +98,12 @@ export async function renderCleanPage(
     let sliceStartMs = performance.now();
     for (let row = 0; row < cellCount.height; row += BAND_ROW_COUNT) {
       const rowCount = Math.min(BAND_ROW_COUNT, cellCount.height - row);
+      const bandCellCount = { width: cellCount.width, height: rowCount };
       const start = row * illumination.width;
       const end = (row + rowCount + 1) * illumination.width;
       const band = {
-        cellCount: { width: cellCount.width, height: rowCount },
+        cellCount: bandCellCount,
+        indices: rowCount === BAND_ROW_COUNT ? bandIndices : createTriangleIndices(bandCellCount),
         positions: positions.slice(start, end),
         photoPoints: photoPoints.slice(start, end),
         colors: colors.slice(start, end),

@@ -1,6 +1,6 @@
 import { createRandom, type Random } from "@/dev/scenes/random";
 import { encodeSide, type Layer, type RankerWeights, scoreQuad } from "@/vision/edges/network";
-import { applySoftmax } from "@/vision/edges/statistics";
+import { applySoftmax } from "@/vision/math";
 
 import type { TrainingExample } from "./trainingExamples";
 

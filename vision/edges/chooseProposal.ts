@@ -1,9 +1,10 @@
+import { applySoftmax } from "@/vision/math";
+
 import type { ProposalFeatures } from "./describeProposals";
 import { encodeSide, scoreQuad } from "./network";
 import { getArea, getCropCost, intersectPolygons } from "./polygon";
 import type { QuadProposal } from "./proposeQuads";
 import weights from "./rankerWeights.json";
-import { applySoftmax } from "./statistics";
 
 const FINALIST_COUNT = 8;
 /** Below 1, because many unlikely proposals would otherwise add up to a real doubt. */

@@ -20,8 +20,9 @@ const MIN_PEAK_CONTRAST = 0.008;
 
 /** Red and blue levels across a side, each summed over three pixels along it. */
 interface ColorProfile {
-  reds: number[];
-  blues: number[];
+  reds: Uint16Array;
+  blues: Uint16Array;
+  sampleCount: number;
   firstOffset: number;
   offsetStep: number;
 }
@@ -49,26 +50,34 @@ function sampleProfile(
   const along = across === horizontal ? vertical : horizontal;
   const direction = Math.sign(across.cosine);
   const offsetStep = Math.abs(across.cosine) / pixelsPerUnit;
-  const profile: ColorProfile = { reds: [], blues: [], firstOffset: 0, offsetStep };
-  if (along.position < 1 || along.position > along.size - 2) return profile;
-
-  const { reds, blues } = profile;
-  const { stride } = along;
   const reach = Math.ceil((maxOffset - minOffset) / 2 / offsetStep) + 2;
-  for (let step = -reach; step <= reach; step++) {
-    const position = across.position + step * direction;
-    if (position < 0 || position >= across.size) continue;
-    if (reds.length === 0) profile.firstOffset = middleOffset + step * offsetStep;
-    const index = position * across.stride + along.position * stride;
-    reds.push(data[index - stride] + data[index] + data[index + stride]);
-    blues.push(data[index - stride + 2] + data[index + 2] + data[index + stride + 2]);
+  const inwardPixelCount = direction > 0 ? across.position : across.size - 1 - across.position;
+  const firstStep = -Math.min(reach, inwardPixelCount);
+  const lastStep = Math.min(reach, across.size - 1 - inwardPixelCount);
+  const isInside = along.position >= 1 && along.position <= along.size - 2;
+  const sampleCount = isInside ? Math.max(0, lastStep - firstStep + 1) : 0;
+
+  const reds = new Uint16Array(sampleCount);
+  const blues = new Uint16Array(sampleCount);
+  const { stride } = along;
+  const indexStep = direction * across.stride;
+  let index = (row * width + column) * 4 + firstStep * indexStep;
+  for (let sample = 0; sample < sampleCount; sample++, index += indexStep) {
+    reds[sample] = data[index - stride] + data[index] + data[index + stride];
+    blues[sample] = data[index - stride + 2] + data[index + 2] + data[index + stride + 2];
   }
-  return profile;
+  return {
+    reds,
+    blues,
+    sampleCount,
+    firstOffset: middleOffset + firstStep * offsetStep,
+    offsetStep,
+  };
 }
 
 /** Positive if the profile gets darker at `sample`, and 0 beyond its ends. */
-function getDarkening({ reds, blues }: ColorProfile, sample: number): number {
-  if (sample < 1 || sample > reds.length - 2) return 0;
+function getDarkening({ reds, blues, sampleCount }: ColorProfile, sample: number): number {
+  if (sample < 1 || sample > sampleCount - 2) return 0;
   return reds[sample - 1] + blues[sample - 1] - reds[sample + 1] - blues[sample + 1];
 }
 
@@ -81,11 +90,11 @@ export function findEdgePeaks(
   maxOffset: number,
 ): EdgePeak[] {
   const profile = sampleProfile(detail, strip, x, minOffset, maxOffset);
-  const { reds, blues, firstOffset, offsetStep } = profile;
+  const { reds, blues, sampleCount, firstOffset, offsetStep } = profile;
   const peaks: EdgePeak[] = [];
   let before = Infinity;
   let gradient = Infinity;
-  for (let sample = 0; sample < reds.length - 2; sample++) {
+  for (let sample = 0; sample < sampleCount - 2; sample++) {
     const red = reds[sample + 2] - reds[sample];
     const blue = blues[sample + 2] - blues[sample];
     const after = (red < 0 ? -red : red) + (blue < 0 ? -blue : blue);

@@ -16,13 +16,6 @@ export function accumulateValues(values: Float64Array): Float64Array {
   return totals;
 }
 
-export function applySoftmax(scores: number[]): number[] {
-  const maxScore = Math.max(...scores);
-  const weights = scores.map((score) => Math.exp(score - maxScore));
-  const total = weights.reduce((sum, weight) => sum + weight);
-  return weights.map((weight) => weight / total);
-}
-
 /** The vertex of the parabola through three consecutive samples, relative to the middle one. */
 export function interpolatePeak(before: number, peak: number, after: number): number {
   return (after - before) / (2 * (2 * peak - before - after));

@@ -1,5 +1,7 @@
+import { type Box, getHeight, getWidth } from "@/vision/box";
+
 import { findTextLines } from "./findTextLines";
-import { type Box, getHeight, getWidth, type PageView } from "./pageView";
+import type { PageView } from "./pageView";
 import { classifyLine, cropLine } from "./recognizeLine";
 
 /** The word gap is under the gap between lines, so that sideways text rarely forms a line. */

@@ -1,6 +1,7 @@
+import { type Box, getHeight, getWidth, mergeBoxes } from "@/vision/box";
 import type { GrayImage } from "@/vision/types";
 
-import { type Box, getHeight, getWidth, mergeBoxes, type PageView } from "./pageView";
+import type { PageView } from "./pageView";
 
 export interface RegionLayout {
   /** Runs of words on one baseline. A gap wider than a word space starts a new line. */
@@ -93,10 +94,9 @@ function attachDash(lines: Box[], mark: Box, maxWordGapMm: number): boolean {
 
 function findInkComponents(image: GrayImage): Box[] {
   const allRuns: Run[] = [];
-  const paperLevels = new Array<number>(image.width).fill(0);
   let previousRuns: Run[] = [];
   for (let y = 0; y < image.height; y++) {
-    const runs = findInkRuns(image, y, paperLevels);
+    const runs = findInkRuns(image, y);
     for (const run of runs) {
       for (let index = 0; index < previousRuns.length; index++) {
         const above = previousRuns[index];
@@ -110,32 +110,41 @@ function findInkComponents(image: GrayImage): Box[] {
   return allRuns.filter((run) => run.parent === null).map((run) => run.bounds);
 }
 
+/** Returns the columns of row `y` that have brighter paper on their right, from right to left. */
+function findDarkColumns({ data, width }: GrayImage, y: number): number[] {
+  const rowOffset = y * width;
+  const columns: number[] = [];
+  let paper = 0;
+  for (let x = width - 1, count = 0; x >= 0; x--) {
+    const level = data[rowOffset + x];
+    paper *= PAPER_DECAY_PER_PIXEL;
+    if (level > paper) paper = level;
+    else if (level + NOISE_LEVELS < paper * INK_RATIO) columns[count++] = x;
+  }
+  return columns;
+}
+
 /**
  * A pixel is ink if there is brighter paper on both its left and its right. Shadow edges,
  * horizontal rules and the desk beyond the page all fail that test.
  */
-function findInkRuns({ data, width }: GrayImage, y: number, rightPaperLevels: number[]): Run[] {
+function findInkRuns(image: GrayImage, y: number): Run[] {
+  const { data, width } = image;
   const rowOffset = y * width;
-  let paper = 0;
-  let hasCandidate = false;
-  for (let x = width - 1; x >= 0; x--) {
-    const level = data[rowOffset + x];
-    paper *= PAPER_DECAY_PER_PIXEL;
-    if (level > paper) paper = level;
-    else if (level + NOISE_LEVELS < paper * INK_RATIO) hasCandidate = true;
-    rightPaperLevels[x] = paper;
-  }
-  if (!hasCandidate) return [];
-
   const runs: Run[] = [];
   let run: Run | null = null;
-  paper = 0;
-  for (let x = 0; x < width; x++) {
-    const level = data[rowOffset + x];
-    paper *= PAPER_DECAY_PER_PIXEL;
-    if (level > paper) paper = level;
-    const minPaper = (level + NOISE_LEVELS) / INK_RATIO;
-    if (paper <= minPaper || rightPaperLevels[x] <= minPaper) continue;
+  let paper = 0;
+  let level = 0;
+  let offset = rowOffset;
+  const darkColumns = findDarkColumns(image, y);
+  for (let index = darkColumns.length - 1; index >= 0; index--) {
+    const x = darkColumns[index];
+    for (const end = rowOffset + x; offset <= end; offset++) {
+      level = data[offset];
+      paper *= PAPER_DECAY_PER_PIXEL;
+      if (level > paper) paper = level;
+    }
+    if (level + NOISE_LEVELS >= paper * INK_RATIO) continue;
 
     if (run === null || x - run.right > MAX_RUN_GAP_PX) {
       run = {

@@ -1,5 +1,7 @@
+import { type Box, doBoxesOverlap, expandBox, getHeight } from "@/vision/box";
+
 import type { RegionLayout } from "./findTextLines";
-import { type Box, doBoxesOverlap, expandBox, getHeight, type PageView } from "./pageView";
+import type { PageView } from "./pageView";
 
 /** Digits of up to 16 pt, with the line finder's rounding. */
 const MAX_DIGIT_HEIGHT_MM = 4.6;

@@ -1,3 +1,5 @@
+import { applySoftmax } from "@/vision/math";
+
 import { TOKENS, LINE_STYLES } from "./classes";
 
 /** `frameCount` vectors of `channelCount` values, one after another, from left to right. */
@@ -31,18 +33,50 @@ export function getInputFrame(
   );
 }
 
+const BLOCK_SIZE = 8;
+
+/** The weights from one input to eight outputs. Hermes reads a field faster than an element. */
+function readWeightBlock(weights: ArrayLike<number>, offset: number) {
+  return {
+    weight0: weights[offset],
+    weight1: weights[offset + 1],
+    weight2: weights[offset + 2],
+    weight3: weights[offset + 3],
+    weight4: weights[offset + 4],
+    weight5: weights[offset + 5],
+    weight6: weights[offset + 6],
+    weight7: weights[offset + 7],
+  };
+}
+
+/** A layer whose weights are arranged for `applyLayer`. */
+export interface PackedLayer extends Omit<ConvolutionLayer, "weights"> {
+  /** Indexed by group of output channels, then by kernel position and input channel. */
+  blocks: ReturnType<typeof readWeightBlock>[][];
+}
+
+export function packLayer({ weights, ...layer }: ConvolutionLayer): PackedLayer {
+  const channelCount = layer.biases.length;
+  const blocks = Array.from({ length: channelCount / BLOCK_SIZE }, (_, groupIndex) =>
+    Array.from({ length: weights.length / channelCount }, (_, inputIndex) =>
+      readWeightBlock(weights, inputIndex * channelCount + groupIndex * BLOCK_SIZE),
+    ),
+  );
+  return { ...layer, blocks };
+}
+
 /**
  * Applies ReLU to `input`, then the convolution. Most inputs are not positive, so gathering the
  * others first and accumulating eight outputs at a time saves most of the work in an interpreter.
  */
-export function applyLayer(input: Sequence, layer: ConvolutionLayer): Sequence {
-  const { weights, biases, kernelSize } = layer;
+export function applyLayer(input: Sequence, layer: PackedLayer): Sequence {
+  const { blocks, biases, kernelSize } = layer;
   const { values: inputValues, channelCount: inputChannelCount } = input;
   const channelCount = biases.length;
   const frameCount = Math.floor(input.frameCount / layer.stride);
   const values = new Float32Array(frameCount * channelCount);
   const activeValues: number[] = [];
-  const activeOffsets: number[] = [];
+  const activeIndices: number[] = [];
 
   for (let frame = 0; frame < frameCount; frame++) {
     let activeCount = 0;
@@ -54,11 +88,12 @@ export function applyLayer(input: Sequence, layer: ConvolutionLayer): Sequence {
         const value = inputValues[inputOffset + channel];
         if (value <= 0) continue;
         activeValues[activeCount] = value;
-        activeOffsets[activeCount++] = (kernelIndex * inputChannelCount + channel) * channelCount;
+        activeIndices[activeCount++] = kernelIndex * inputChannelCount + channel;
       }
     }
 
-    for (let channel = 0; channel < channelCount; channel += 8) {
+    for (let channel = 0; channel < channelCount; channel += BLOCK_SIZE) {
+      const groupBlocks = blocks[channel / BLOCK_SIZE];
       let sum0 = biases[channel];
       let sum1 = biases[channel + 1];
       let sum2 = biases[channel + 2];
@@ -69,15 +104,15 @@ export function applyLayer(input: Sequence, layer: ConvolutionLayer): Sequence {
       let sum7 = biases[channel + 7];
       for (let index = 0; index < activeCount; index++) {
         const value = activeValues[index];
-        const offset = activeOffsets[index] + channel;
-        sum0 += value * weights[offset];
-        sum1 += value * weights[offset + 1];
-        sum2 += value * weights[offset + 2];
-        sum3 += value * weights[offset + 3];
-        sum4 += value * weights[offset + 4];
-        sum5 += value * weights[offset + 5];
-        sum6 += value * weights[offset + 6];
-        sum7 += value * weights[offset + 7];
+        const block = groupBlocks[activeIndices[index]];
+        sum0 += value * block.weight0;
+        sum1 += value * block.weight1;
+        sum2 += value * block.weight2;
+        sum3 += value * block.weight3;
+        sum4 += value * block.weight4;
+        sum5 += value * block.weight5;
+        sum6 += value * block.weight6;
+        sum7 += value * block.weight7;
       }
       const outputOffset = frame * channelCount + channel;
       values[outputOffset] = sum0;
@@ -109,17 +144,4 @@ export function getStyleProbabilities({ values, frameCount, channelCount }: Sequ
     return sum / frameCount;
   });
   return applySoftmax(meanLogits);
-}
-
-function applySoftmax(logits: ArrayLike<number>): number[] {
-  let max = -Infinity;
-  for (let index = 0; index < logits.length; index++) if (logits[index] > max) max = logits[index];
-
-  const exponentials: number[] = [];
-  let sum = 0;
-  for (let index = 0; index < logits.length; index++) {
-    exponentials[index] = Math.exp(logits[index] - max);
-    sum += exponentials[index];
-  }
-  return exponentials.map((value) => value / sum);
 }

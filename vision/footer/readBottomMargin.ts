@@ -1,10 +1,16 @@
+import { type Box, getHeight } from "@/vision/box";
 import type { FooterReading } from "@/vision/types";
 
 import { findTextLines } from "./findTextLines";
 import { getCenterOffset } from "./footerLayout";
-import { type Box, getHeight, type PageView } from "./pageView";
+import type { PageView } from "./pageView";
 import type { FooterForm } from "./parseFooter";
-import { type Candidate, readCandidate, type UprightEvidence } from "./readCandidate";
+import {
+  type Candidate,
+  hasRoomForLabel,
+  readCandidate,
+  type UprightEvidence,
+} from "./readCandidate";
 
 export interface MarginReading {
   /** Null if the digits are unsure, or if two numbers disagree. */
@@ -37,6 +43,7 @@ export function readBottomMargin(view: PageView, hasOutline: boolean): MarginRea
 
   const candidates: Candidate[] = [];
   for (const line of lines.slice(0, MAX_LINE_COUNT)) {
+    if (requiresLabel && !hasRoomForLabel(line, 1)) continue;
     const candidate = readCandidate(view, layout, line);
     if (!candidate || (requiresLabel && candidate.form !== "labelled")) continue;
     if (candidate.form === "labelled" && candidate.pageCount !== null)

@@ -1,16 +1,11 @@
+import { type Box, doBoxesOverlap, expandBox, getHeight, getWidth } from "@/vision/box";
+
 import { TOKENS } from "./classes";
 import type { RegionLayout } from "./findTextLines";
 import { getCenterOffset, hasCoveredEnd, isPageNumberPosition } from "./footerLayout";
 import { CROP_PADDING } from "./normalizeLine";
 import { computeNumberConfidence } from "./numberConfidence";
-import {
-  type Box,
-  doBoxesOverlap,
-  expandBox,
-  getHeight,
-  getWidth,
-  type PageView,
-} from "./pageView";
+import type { PageView } from "./pageView";
 import { type ParsedFooter, parseFooter } from "./parseFooter";
 import { cropLine, type LineReading, recognizeLine } from "./recognizeLine";
 
@@ -123,7 +118,7 @@ function areDigitsConfirmed(view: PageView, line: Box, numberText: string): bool
   );
 }
 
-function hasRoomForLabel(line: Box, digitCount: number): boolean {
+export function hasRoomForLabel(line: Box, digitCount: number): boolean {
   return (
     getWidth(line) >=
     (MIN_LABELLED_ASPECT.label + digitCount * MIN_LABELLED_ASPECT.digit) * getHeight(line)

@@ -2,7 +2,7 @@ import { detectOrientation } from "./detectOrientation";
 import { createPageView, type PageView } from "./pageView";
 import { readBottomMargin } from "./readBottomMargin";
 import type { UprightEvidence } from "./readCandidate";
-import type { FooterResult, PageSampler } from "./types";
+import type { FooterResult, FooterSampler } from "./types";
 
 const MAX_ELONGATION = 3;
 const PRIOR_LOG_ODDS: Record<UprightEvidence, number> = {
@@ -16,7 +16,7 @@ const UNKNOWN_RESULT: FooterResult = { footer: null, topLeftIndex: null };
  * Reads the printed page number and finds which way is up. A wrong number misfiles a student's
  * work and a missing one costs a tap, so every doubt results in null.
  */
-export function readFooter(page: PageSampler): FooterResult {
+export function readFooter(page: FooterSampler): FooterResult {
   const isPageShaped = Math.max(page.aspectRatio, 1 / page.aspectRatio) <= MAX_ELONGATION;
   if (!isPageShaped) return UNKNOWN_RESULT;
 

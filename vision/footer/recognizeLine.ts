@@ -1,11 +1,20 @@
+import { type Box, expandBox, getHeight } from "@/vision/box";
 import type { GrayImage } from "@/vision/types";
 
 import { TOKENS, LINE_STYLES, type LineStyle } from "./classes";
 import { computeLabelProbability, decodeBestPath } from "./ctc";
-import layers from "./model.json";
-import { applyLayer, getTokenProbabilities, getStyleProbabilities, type Sequence } from "./network";
+import model from "./model.json";
+import {
+  applyLayer,
+  getTokenProbabilities,
+  getStyleProbabilities,
+  packLayer,
+  type Sequence,
+} from "./network";
 import { CROP_HEIGHT, CROP_PADDING, normalizeLine } from "./normalizeLine";
-import { type Box, expandBox, getHeight, type PageView } from "./pageView";
+import type { PageView } from "./pageView";
+
+const LAYERS = model.map(packLayer);
 
 export type StyleProbabilities = Record<LineStyle, number>;
 
@@ -48,7 +57,7 @@ export function classifyLine(crop: GrayImage): StyleProbabilities | null {
 
 function runModel(crop: GrayImage): Sequence | null {
   const input = normalizeLine(crop);
-  return input && !input.isClipped ? layers.reduce<Sequence>(applyLayer, input) : null;
+  return input && !input.isClipped ? LAYERS.reduce<Sequence>(applyLayer, input) : null;
 }
 
 function getStyles(output: Sequence): StyleProbabilities {

@@ -3,7 +3,7 @@ import type { FooterReading, GrayImage, Quad } from "@/vision/types";
 export type QuarterTurns = 0 | 1 | 2 | 3;
 
 /** A rectified page whose orientation is not known yet. */
-export interface PageSampler {
+export interface FooterSampler {
   /** Width over height, with the outline's first corner as the top-left. */
   aspectRatio: number;
   /** False if no page edges were found, so that the "page" is the whole frame. */

@@ -1,4 +1,5 @@
-import { padBox, summarizeBox } from "@/vision/grayImage";
+import { expandBox } from "@/vision/box";
+import { extractGreen, summarizeBox } from "@/vision/grayImage";
 import type { PageRegion } from "@/vision/pageGeometry";
 import { getSquareRegion, type PageOverview } from "@/vision/pageOverview";
 import type { GrayTransform } from "@/vision/skia/mesh";
@@ -19,7 +20,7 @@ function createContrastStretch(
   { illumination }: PageOverview,
   { box, coverage }: CodeCandidate,
 ): GrayTransform {
-  const paper = summarizeBox(illumination, padBox(box, 1));
+  const paper = summarizeBox(illumination, expandBox(box, 1));
   const inkLevel = paper.minimum * Math.max(0, 1 - 2.2 * coverage);
   const range = Math.max(1, paper.maximum - inkLevel);
   return { gain: 255 / range, offset: -inkLevel / range };
@@ -34,7 +35,6 @@ export function decodeCandidate(
 ): DecodedCode | null {
   const size = { width: cropSize, height: cropSize };
   const grayTransform = createContrastStretch(overview, candidate);
-  return decodeCode(
-    samplePage(overview.geometry, getCropRegion(overview, candidate), size, { grayTransform }),
-  );
+  const region = getCropRegion(overview, candidate);
+  return decodeCode(extractGreen(samplePage(overview.geometry, region, size, { grayTransform })));
 }

@@ -1,11 +1,14 @@
-import { decodeQR, type Image as ModuleGrid } from "qr/decode.js";
+import { type DecodeOpts, decodeQR, type Image as ModuleGrid } from "qr/decode.js";
 
 import { createHomography, projectPoint } from "@/vision/homography";
 import { clamp } from "@/vision/math";
-import type { Quad, RgbaImage } from "@/vision/types";
+import type { GrayImage, Quad } from "@/vision/types";
 
-/** Fixed and without a time limit, so that a slow phone tries as hard as a fast one. */
-const DECODER_OPTIONS = { effort: 3, timeLimit: Infinity };
+/**
+ * The effort is fixed and has no time limit, so that a slow phone tries as hard as a fast one. Of a
+ * planar format the decoder reads only the gray plane.
+ */
+const DECODER_OPTIONS: DecodeOpts = { format: "I420", effort: 3, timeLimit: Infinity };
 
 export interface DecodedCode {
   text: string;
@@ -15,7 +18,7 @@ export interface DecodedCode {
 
 /** Whether the pixels inside `bounds` match the transposed modules better than the modules. */
 function isMirrored(
-  { data, width, height }: RgbaImage,
+  { data, width, height }: GrayImage,
   bounds: Quad,
   modules: ModuleGrid,
 ): boolean {
@@ -29,14 +32,14 @@ function isMirrored(
       if (difference === 0) continue;
       const { x, y } = projectPoint(homography, (column + 0.5) / size, (row + 0.5) / size);
       const index = clamp(y | 0, 0, height - 1) * width + clamp(x | 0, 0, width - 1);
-      correlation += difference * data[4 * index];
+      correlation += difference * data[index];
     }
   }
   return correlation < 0;
 }
 
-/** Returns null if the gray `image` has no readable QR code. */
-export function decodeCode(image: RgbaImage): DecodedCode | null {
+/** Returns null if `image` has no readable QR code. */
+export function decodeCode(image: GrayImage): DecodedCode | null {
   let bounds: Quad | undefined;
   let modules: ModuleGrid | undefined;
   let text: string;

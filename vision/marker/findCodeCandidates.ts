@@ -1,4 +1,5 @@
-import { type Box, filterRows, padBox, summarizeBox } from "@/vision/grayImage";
+import { type Box, expandBox } from "@/vision/box";
+import { filterRows, summarizeBox } from "@/vision/grayImage";
 import { clamp } from "@/vision/math";
 import { CELL_SIZE, type PageOverview } from "@/vision/pageOverview";
 import type { GrayImage } from "@/vision/types";
@@ -82,10 +83,10 @@ function createCandidate(overview: PageOverview, box: Box): CodeCandidate {
   const shortSide = Math.min(box.right - box.left, box.bottom - box.top);
   const longSide = Math.max(box.right - box.left, box.bottom - box.top);
   const { mean } = summarizeBox(ink, box);
-  const core = summarizeBox(ink, padBox(box, -1));
+  const core = summarizeBox(ink, expandBox(box, -1));
   // The first ring of cells straddles the code's edge. The second is its quiet zone.
-  const inner = summarizeBox(ink, padBox(box, 1));
-  const outer = summarizeBox(ink, padBox(box, 2));
+  const inner = summarizeBox(ink, expandBox(box, 1));
+  const outer = summarizeBox(ink, expandBox(box, 2));
   const ringMean = (outer.sum - inner.sum) / Math.max(1, outer.count - inner.count);
 
   const squareness = Math.min(1, (shortSide + 1) / longSide);
@@ -119,7 +120,7 @@ export function findCodeCandidates(overview: PageOverview): CodeCandidate[] {
     const codeBox = isOversized(box) ? growBox(ink, seedX, seedY, STRICT_GROWTH_SHARE) : box;
     const seedBox = { left: seedX, top: seedY, right: seedX + 1, bottom: seedY + 1 };
     candidates.push(
-      createCandidate(overview, isOversized(codeBox) ? padBox(seedBox, MIN_SIDE) : codeBox),
+      createCandidate(overview, isOversized(codeBox) ? expandBox(seedBox, MIN_SIDE) : codeBox),
     );
   }
   return candidates.filter(({ score }) => score >= MIN_SCORE).sort((a, b) => b.score - a.score);

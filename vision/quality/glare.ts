@@ -1,4 +1,5 @@
-import { type Box, padBox, summarizeBox } from "@/vision/grayImage";
+import { type Box, expandBox, mergeBoxes } from "@/vision/box";
+import { summarizeBox } from "@/vision/grayImage";
 import { getBytePercentile } from "@/vision/math";
 import type { PageOverview } from "@/vision/pageOverview";
 import type { GrayImage, Size } from "@/vision/types";
@@ -37,13 +38,8 @@ function measureBorderShare(blocks: Box[], { width, height }: Size): number {
 
 /** The mean of `image` within `blocks`, and around them. */
 function compareWithSurroundings(image: GrayImage, blocks: Box[]) {
-  const bounds = blocks.reduce((a, b) => ({
-    left: Math.min(a.left, b.left),
-    top: Math.min(a.top, b.top),
-    right: Math.max(a.right, b.right),
-    bottom: Math.max(a.bottom, b.bottom),
-  }));
-  const total = summarizeBox(image, padBox(bounds, 2 * BLOCK_SIZE));
+  const bounds = blocks.reduce(mergeBoxes);
+  const total = summarizeBox(image, expandBox(bounds, 2 * BLOCK_SIZE));
   const sum = blocks.reduce((partialSum, block) => partialSum + summarizeBox(image, block).sum, 0);
   const count = blocks.length * BLOCK_SIZE ** 2;
   return { within: sum / count, around: (total.sum - sum) / (total.count - count) };

@@ -20,6 +20,8 @@ import {
 /** A grid of vertices in row-major order. */
 export interface Mesh {
   cellCount: Size;
+  /** From `createTriangleIndices`. Meshes with the same `cellCount` can share them. */
+  indices: number[];
   /** On the canvas. */
   positions: Point[];
   /** In the photo. */
@@ -63,7 +65,7 @@ export function createGridPositions(size: Size, cellCount: Size): Point[] {
   return positions;
 }
 
-function createTriangleIndices({ width, height }: Size): number[] {
+export function createTriangleIndices({ width, height }: Size): number[] {
   const indices: number[] = [];
   for (let row = 0; row < height; row++) {
     for (let column = 0; column < width; column++) {
@@ -112,9 +114,9 @@ export function drawMesh(skia: SkiaApi, canvas: SkCanvas, mesh: Mesh, texture: M
     );
     if (grayTransform) paint.setColorFilter(createGrayFilter(skia, track, grayTransform));
 
-    const indices = createTriangleIndices(mesh.cellCount);
+    const { positions, photoPoints, colors, indices } = mesh;
     const vertices = track(
-      skia.MakeVertices(VERTEX_TRIANGLES, mesh.positions, mesh.photoPoints, mesh.colors, indices),
+      skia.MakeVertices(VERTEX_TRIANGLES, positions, photoPoints, colors, indices),
     );
     canvas.drawVertices(vertices, BLEND_MODULATE, paint);
   });

@@ -5,7 +5,7 @@ import type { PageGeometry, RgbaImage, Size } from "@/vision/types";
 
 import { runInScope, type SkiaApi } from "./api";
 import { createSurface, readPixels } from "./images";
-import { createGridPositions, drawMesh, type TextureOptions } from "./mesh";
+import { createGridPositions, createTriangleIndices, drawMesh, type TextureOptions } from "./mesh";
 
 /** Skia maps each triangle affinely. At this density the perspective error is under 0.1 mm. */
 const MESH_CELLS_PER_PAGE = 24;
@@ -27,8 +27,12 @@ export function createPageSampler(skia: SkiaApi, images: SkImage[], photoSize: S
       width: Math.ceil((region.right - region.left) * MESH_CELLS_PER_PAGE),
       height: Math.ceil((region.bottom - region.top) * MESH_CELLS_PER_PAGE),
     };
-    const positions = createGridPositions(size, cellCount);
-    const photoPoints = projectGrid(geometry, region, cellCount);
+    const mesh = {
+      cellCount,
+      indices: createTriangleIndices(cellCount),
+      positions: createGridPositions(size, cellCount),
+      photoPoints: projectGrid(geometry, region, cellCount),
+    };
     const regionWidthMm = (region.right - region.left) * getPageSizeMm(geometry).width;
     const scale = size.width / (regionWidthMm * getPixelsPerMm(geometry));
     const image =
@@ -36,12 +40,7 @@ export function createPageSampler(skia: SkiaApi, images: SkImage[], photoSize: S
 
     return runInScope((track) => {
       const canvas = track(createSurface(skia, size)).getCanvas();
-      drawMesh(
-        skia,
-        canvas,
-        { cellCount, positions, photoPoints },
-        { image, photoSize, ...options },
-      );
+      drawMesh(skia, canvas, mesh, { image, photoSize, ...options });
       return readPixels(canvas, size);
     });
   };

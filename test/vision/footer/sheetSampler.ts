@@ -3,7 +3,7 @@ import { readFooter } from "@/vision/footer/readFooter";
 
 const SUBSAMPLES = 2;
 
-/** A `PageSampler` on a flat sheet whose own top-left is the outline's corner `topLeftIndex`. */
+/** A `FooterSampler` on a flat sheet whose own top-left is the outline's corner `topLeftIndex`. */
 export function createSheetSampler(sheet, topLeftIndex = 0) {
   function toSheetPoint(point) {
     for (let turn = 0; turn < topLeftIndex; turn++) point = { x: point.y, y: 1 - point.x };

@@ -6,7 +6,7 @@ import { initializeLayers } from "@/dev/footer/optimizer";
 import { createTrainingExample } from "@/dev/footer/trainingExample";
 import { createRandom } from "@/dev/scenes/random";
 import model from "@/vision/footer/model.json";
-import { applyLayer } from "@/vision/footer/network";
+import { applyLayer, packLayer } from "@/vision/footer/network";
 import { INPUT_HEIGHT } from "@/vision/footer/normalizeLine";
 
 const random = createRandom(1, "training-test");
@@ -21,7 +21,7 @@ const examples = Array.from({ length: 4 }, () => createTrainingExample(random));
 
 function computeShippedLoss() {
   return examples.reduce((sum, example) => {
-    const output = layers.reduce(applyLayer, example.input);
+    const output = layers.map(packLayer).reduce(applyLayer, example.input);
     return sum + computeLoss(output, example, new Float32Array(output.values.length));
   }, 0);
 }
