@@ -10,9 +10,9 @@ const HANDS_FREE_INTERVAL_MS = 80;
 const ONE_SHOT_INTERVAL_MS = 350;
 const RETRY_INTERVAL_MS = 100;
 /** No page is turned this quickly, so the time goes to rendering the one just shot. */
-const AFTER_SHOT_INTERVAL_MS = 300;
+const AFTER_SHOT_INTERVAL_MS = 400;
 /** Stills would delay a save and its haptic, so they overlap only with one slower than this. */
-const MAX_SAVE_WAIT_MS = 400;
+const MAX_SAVE_WAIT_MS = 1500;
 export const IDLE_TIMEOUT_MS = 45_000;
 /** How long a press of the shutter waits for a camera that is starting. */
 const SHUTTER_TIMEOUT_MS = 8000;
@@ -171,6 +171,8 @@ export class StillLoop {
         await Promise.race([this.saveAutoShot(shot), sleep(this.clock, MAX_SAVE_WAIT_MS)]);
         return AFTER_SHOT_INTERVAL_MS;
       }
+      // The next still may be the shot, and the teacher is waiting for it.
+      if (this.viewfinder.chooseQuality(context) === "full" && still.quality === "draft") return 0;
       // A slow phone rests for longer, so that analysis never takes more than two thirds of its time.
       const restMs = (this.lastSuccessAt - still.receivedAt) / 2;
       return Math.max(restMs, context.isHandsFree ? HANDS_FREE_INTERVAL_MS : ONE_SHOT_INTERVAL_MS);

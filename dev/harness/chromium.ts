@@ -5,6 +5,9 @@ import { type Browser, chromium } from "playwright-core";
 
 const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
+/** Headless Chromium emulates a GPU, which is much slower than its plain software paths. */
+const SOFTWARE_RENDERING_ARGS = ["--disable-gpu", "--disable-accelerated-2d-canvas"];
+
 export function findChromium(): string {
   const searchPath: string = process.env.PATH ?? "";
   const candidates: string[] = process.env.CHROMIUM_PATH
@@ -21,9 +24,13 @@ export function findChromium(): string {
   return executablePath;
 }
 
-export function launchChromium(extraArgs: string[] = []): Promise<Browser> {
-  return chromium.launch({
+export function getLaunchOptions(extraArgs: string[] = []) {
+  return {
     executablePath: findChromium(),
-    args: ["--disable-quic", "--disable-sync", ...extraArgs],
-  });
+    args: ["--disable-quic", "--disable-sync", ...SOFTWARE_RENDERING_ARGS, ...extraArgs],
+  };
+}
+
+export function launchChromium(): Promise<Browser> {
+  return chromium.launch(getLaunchOptions());
 }

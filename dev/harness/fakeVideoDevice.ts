@@ -1,6 +1,4 @@
-import { mkdtemp, rename, rm, writeFile } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import path from "node:path";
+import { rename, writeFile } from "node:fs/promises";
 
 import sharp from "sharp";
 
@@ -12,14 +10,10 @@ export interface FakeVideoDevice {
   chromiumArgs: string[];
   /** Chromium opens the file when a camera starts, so call this while no camera is open. */
   showPhoto(photo: Uint8Array): Promise<void>;
-  dispose(): Promise<void>;
 }
 
 /** A one-frame video file for Chromium's fake camera. */
-export async function createFakeVideoDevice(): Promise<FakeVideoDevice> {
-  const directory = await mkdtemp(path.join(tmpdir(), "sheaf-video-"));
-  const videoPath = path.join(directory, "camera.y4m");
-
+export async function createFakeVideoDevice(videoPath: string): Promise<FakeVideoDevice> {
   async function writeFrame(rgb: Uint8Array): Promise<void> {
     await writeFile(`${videoPath}.tmp`, [Y4M_HEADER, convertRgbToI420(rgb)]);
     await rename(`${videoPath}.tmp`, videoPath);
@@ -41,7 +35,6 @@ export async function createFakeVideoDevice(): Promise<FakeVideoDevice> {
           .toBuffer(),
       );
     },
-    dispose: () => rm(directory, { recursive: true, force: true }),
   };
 }
 

@@ -1,6 +1,15 @@
-import type { BrowserContext, BrowserContextOptions, Page } from "playwright-core";
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import path from "node:path";
 
-import { launchChromium } from "./chromium";
+import {
+  type BrowserContext,
+  type BrowserContextOptions,
+  chromium,
+  type Page,
+} from "playwright-core";
+
+import { getLaunchOptions } from "./chromium";
 import { createFakeVideoDevice } from "./fakeVideoDevice";
 
 export interface PhoneOptions {
@@ -24,26 +33,26 @@ export interface Phone {
 
 /** Opens a fresh install of the app in a Chromium of its own, at phone size. */
 export async function openPhone(options: PhoneOptions): Promise<Phone> {
-  const videoDevice = await createFakeVideoDevice();
-  const browser = await launchChromium([
-    ...videoDevice.chromiumArgs,
-    ...(options.chromiumArgs ?? []),
-  ]);
+  const directory = await mkdtemp(path.join(tmpdir(), "sheaf-phone-"));
+  let context: BrowserContext | undefined;
 
   async function close(): Promise<void> {
-    await browser.close();
-    await videoDevice.dispose();
+    await context?.close();
+    await rm(directory, { recursive: true, force: true, maxRetries: 3 });
   }
 
   try {
-    const context = await browser.newContext({
+    const videoDevice = await createFakeVideoDevice(path.join(directory, "camera.y4m"));
+    // A profile keeps files and SQLite on disk, as a phone does. Incognito keeps them in memory.
+    context = await chromium.launchPersistentContext(path.join(directory, "profile"), {
+      ...getLaunchOptions([...videoDevice.chromiumArgs, ...(options.chromiumArgs ?? [])]),
       viewport: { width: 390, height: 844 },
       permissions: ["camera"],
       ...options.contextOptions,
     });
     await options.prepareContext?.(context);
 
-    const page = await context.newPage();
+    const [page] = context.pages();
     const pageErrors: Error[] = [];
     page.on("pageerror", (error) => pageErrors.push(error));
     const query = new URLSearchParams({ view: "app", server: options.serverUrl ?? "" });
