@@ -5,7 +5,7 @@ const TASK_NAME = "upload-pages";
 /** The shortest interval that Android allows. The default is 12 hours or more. */
 const INTERVAL_MINUTES = 15;
 
-/** Call this at module scope: a background launch runs the entry file but mounts no screen. */
+/** Call this at module scope: on Android, a background launch mounts no screen. */
 export function defineUploadTask(uploadPages: () => Promise<void>): void {
   TaskManager.defineTask(TASK_NAME, async () => {
     try {

@@ -25,7 +25,11 @@ const TEST_LOGIN_TEXTS = [
 
 /** Checks one platform's release bundle. */
 export function findBundleProblems(modules: BundleModule[]): string[] {
-  return [...modules.flatMap(findModuleProblems), ...findNetInfoProblems(modules)];
+  return [
+    ...modules.flatMap(findModuleProblems),
+    ...findNetInfoProblems(modules),
+    ...findStyleProblems(modules),
+  ];
 }
 
 function findModuleProblems({ path, code }: BundleModule): string[] {
@@ -51,6 +55,12 @@ function findNetInfoProblems(modules: BundleModule[]): string[] {
   return isCheckDisabled
     ? []
     : ["NetInfo's reachability check, which polls Google, is not turned off"];
+}
+
+/** Every Metro start empties NativeWind's output, so a concurrent build succeeds without styles. */
+function findStyleProblems(modules: BundleModule[]): string[] {
+  const hasCompiledRule = modules.some(({ code }) => code.includes('"bg-page":{'));
+  return hasCompiledRule ? [] : ["NativeWind's compiled styles are missing"];
 }
 
 function isOwnSource(path: string): boolean {

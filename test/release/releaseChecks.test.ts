@@ -38,6 +38,7 @@ describe("bundle", () => {
     ["node_modules/a/index.js", "pages.toSorted()", "Hermes lacks"],
     ["device/api.ts", 'fetch("http://sheaf.example")', "plain HTTP"],
     ["device/network.ts", "configure({})", "NetInfo"],
+    ["app/App.tsx", 'className:"bg-page"', "styles are missing"],
   ])("%s containing %j is reported as %j", (path, code, expectedText) => {
     expect(findBundleProblems([{ path, code }])).toContainEqual(
       expect.stringContaining(expectedText),
