@@ -31,7 +31,13 @@ export function PendingPhoto({ shot: { id, sessionId }, width, height }: Pending
   return (
     <View className="absolute inset-0 items-center bg-black">
       <View style={size}>
-        <Image source={photo.uri} alt="The photo that was taken" cachePolicy="none" style={size} />
+        <Image
+          accessibilityLabel="The photo you took"
+          source={photo.uri}
+          alt="The photo that was taken"
+          cachePolicy="none"
+          style={size}
+        />
         {photo.corners && (
           <View aria-hidden className="absolute inset-0">
             <Svg {...size} viewBox={`0 0 ${photo.width} ${photo.height}`}>
