@@ -32,9 +32,8 @@ export function PendingPhoto({ shot: { id, sessionId }, width, height }: Pending
     <View className="absolute inset-0 items-center bg-black">
       <View style={size}>
         <Image
-          accessibilityLabel="The photo you took"
           source={photo.uri}
-          alt="The photo that was taken"
+          accessibilityLabel="The photo that was taken"
           cachePolicy="none"
           style={size}
         />
