@@ -46,7 +46,7 @@ export function SessionsScreen() {
         keyExtractor={(session) => session.id}
         renderItem={({ item }) => <SessionCard session={item} now={now} />}
         initialNumToRender={5}
-        windowSize={5}
+        windowSize={3}
         contentContainerClassName="grow gap-3 px-5 pb-5"
         refreshControl={
           <RefreshControl
