@@ -10,7 +10,7 @@ const HANDS_FREE_INTERVAL_MS = 80;
 const ONE_SHOT_INTERVAL_MS = 350;
 const RETRY_INTERVAL_MS = 100;
 /** No page is turned this quickly, so the time goes to rendering the one just shot. */
-const AFTER_SHOT_INTERVAL_MS = 400;
+const AFTER_SHOT_INTERVAL_MS = 500;
 /** Stills would delay a save and its haptic, so they overlap only with one slower than this. */
 const MAX_SAVE_WAIT_MS = 1500;
 export const IDLE_TIMEOUT_MS = 45_000;

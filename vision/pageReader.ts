@@ -54,9 +54,14 @@ function createRenderPlan(
   return createPageOverview(samplePage, resolveGeometry(geometry, photoSize));
 }
 
-async function renderPage(images: PhotoImages, codec: ImageCodec, plan: RenderPlan) {
+async function renderPage(
+  images: PhotoImages,
+  codec: ImageCodec,
+  plan: RenderPlan,
+  waitToResume?: () => Promise<void>,
+) {
   const { skia, photoSize } = images;
-  const page = await renderCleanPage(skia, await images.loadFull(), photoSize, plan);
+  const page = await renderCleanPage(skia, await images.loadFull(), photoSize, plan, waitToResume);
   return encodePage(skia, codec, page);
 }
 
@@ -93,8 +98,8 @@ function createPhoto(bytes: Uint8Array, images: PhotoImages, codec: ImageCodec):
       return reading;
     },
     readOverview: (geometry) => runOperation(() => readOverview(images, geometry)),
-    renderPage: (geometry) =>
-      runOperation(() => renderPage(images, codec, getRenderPlan(geometry))),
+    renderPage: (geometry, waitToResume) =>
+      runOperation(() => renderPage(images, codec, getRenderPlan(geometry), waitToResume)),
     dispose() {
       if (!isDisposed && operationCount === 0) images.dispose();
       isDisposed = true;

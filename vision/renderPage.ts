@@ -82,6 +82,7 @@ export async function renderCleanPage(
   image: SkImage,
   photoSize: Size,
   plan: RenderPlan,
+  waitToResume?: () => Promise<void>,
 ): Promise<SkImage> {
   const { geometry, illumination } = plan;
   const size = createSize(geometry.aspectRatio, PAGE_LONG_SIDE);
@@ -112,6 +113,7 @@ export async function renderCleanPage(
 
       if (performance.now() - sliceStartMs >= TIME_SLICE_MS) {
         await yieldToEventLoop();
+        await waitToResume?.();
         sliceStartMs = performance.now();
       }
     }

@@ -90,7 +90,8 @@ export interface Photo {
   readPage(): Promise<PageReading>;
   /** The flattened, uncleaned page at one pixel per millimetre. */
   readOverview(geometry: PageGeometry): Promise<GrayImage>;
-  renderPage(geometry: PageGeometry): Promise<EncodedPage>;
+  /** Awaits `waitToResume` between time slices, so that more urgent work can pause it. */
+  renderPage(geometry: PageGeometry, waitToResume?: () => Promise<void>): Promise<EncodedPage>;
   dispose(): void;
 }
 

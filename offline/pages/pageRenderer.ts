@@ -22,8 +22,14 @@ export class PageRenderer {
   private readonly openPhotos = new Map<string, Photo>();
   private readonly failureCounts = new Map<string, number>();
   private readonly retryTimers = new Map<string, () => void>();
+  private pause = Promise.resolve();
 
   constructor(private readonly context: AccountContext) {}
+
+  /** Each of a task's I/O round trips would otherwise wait behind a slice of rendering. */
+  pauseUntilSettled(task: Promise<unknown>): void {
+    this.pause = task.then(() => {}, ignoreError);
+  }
 
   /** Takes ownership of `photo`, the shot's decoded image, if the caller still has it. */
   scheduleRender(shotId: string, photo?: Photo): void {
@@ -80,7 +86,7 @@ export class PageRenderer {
       (await pageReader.openPhoto(await files.readFile(shot.photo.path)));
     this.openPhotos.delete(shot.id);
     try {
-      return await photo.renderPage(shot.geometry);
+      return await photo.renderPage(shot.geometry, () => this.pause);
     } finally {
       photo.dispose();
     }

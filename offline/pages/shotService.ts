@@ -17,9 +17,11 @@ export function createShotService(context: AccountContext, renderer: PageRendere
 
   return {
     async saveShot(newShot) {
+      const save = saveMutex.runExclusive(() => storeShot(context, newShot));
+      renderer.pauseUntilSettled(save);
       let shot: ShotRow;
       try {
-        shot = await saveMutex.runExclusive(() => storeShot(context, newShot));
+        shot = await save;
       } catch (error) {
         newShot.photo.dispose();
         throw error;

@@ -25,6 +25,6 @@ describe("isValidCrop", () => {
   });
 
   it("rejects an outline that is too small to read", () => {
-    expect(isValidCrop(getFrameCorners({ width: 30, height: 40 }), FRAME)).toBe(false);
+    expect(isValidCrop(createFrameGeometry({ width: 30, height: 40 }).corners, FRAME)).toBe(false);
   });
 });
