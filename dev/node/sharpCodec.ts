@@ -1,7 +1,7 @@
 import sharp from "sharp";
 
 import type { ImageCodec } from "@/vision/codec";
-import { ALPHA_OPAQUE, COLOR_RGBA_8888, type SkiaApi } from "@/vision/skia/api";
+import { ALPHA_OPAQUE, COLOR_RGBA_8888, runInScope, type SkiaApi } from "@/vision/skia/api";
 import { getImageSize, readPixels } from "@/vision/skia/images";
 import { type Size, UnreadablePhotoError } from "@/vision/types";
 
@@ -18,7 +18,9 @@ async function decodeImage(skia: SkiaApi, bytes: Uint8Array, { width, height }: 
     .toBuffer()
     .catch(throwCorruptError);
   const info = { width, height, colorType: COLOR_RGBA_8888, alphaType: ALPHA_OPAQUE };
-  const image = skia.Image.MakeImage(info, skia.Data.fromBytes(pixels), width * 4);
+  const image = runInScope((track) =>
+    skia.Image.MakeImage(info, track(skia.Data.fromBytes(pixels)), width * 4),
+  );
   if (!image) throw new Error(`Could not allocate a ${width}×${height} image`);
   return image;
 }
