@@ -49,13 +49,11 @@ async function setUpExam(office: Page): Promise<Buffer> {
 
   await startNextStep("Add exam");
   await office.getByLabel("Title").fill("Mathematics");
-  await office
-    .getByLabel("PDF file")
-    .setInputFiles({
-      name: "paper.pdf",
-      mimeType: "application/pdf",
-      buffer: await createSamplePaper(PAGE_COUNT),
-    });
+  await office.getByLabel("PDF file").setInputFiles({
+    name: "paper.pdf",
+    mimeType: "application/pdf",
+    buffer: await createSamplePaper(PAGE_COUNT),
+  });
   await office.getByLabel("Paper code").fill("mth8c1");
   await pressControl(office, "Add exam");
 
