@@ -1,13 +1,7 @@
 import type { AccountContext } from "@/offline/accountContext";
 
 import { planDiscard } from "./captureChanges";
-
-/** The file of an unsent page is missing, or no longer has the hash that it was saved with. */
-export class DamagedImageError extends Error {
-  override readonly name = "DamagedImageError";
-}
-
-export const DAMAGED_IMAGE_MESSAGE = "The picture on this phone is damaged. Please retake the page";
+import { DAMAGED_IMAGE_MESSAGE } from "./damagedImage";
 
 /**
  * A damaged page can never be sent. Once it is retaken or set aside, it is removed, so that it

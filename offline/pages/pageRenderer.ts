@@ -6,7 +6,7 @@ import { OperationError } from "@/offline/types";
 import { type EncodedPage, type Photo, UnreadablePhotoError } from "@/vision/types";
 
 import { hashImage, mergeChanges, planCapture, planDiscard } from "./captureChanges";
-import { DAMAGED_IMAGE_MESSAGE } from "./damagedPages";
+import { DAMAGED_IMAGE_MESSAGE } from "./damagedImage";
 
 /** Rendering blocks the JavaScript thread, so the verdict is given time to be drawn first. */
 const RENDER_DELAY_MS = 50;

@@ -1,5 +1,5 @@
 import { ApiError, type StudentKey } from "@/offline/api";
-import { DAMAGED_IMAGE_MESSAGE, DamagedImageError } from "@/offline/pages/damagedPages";
+import { DAMAGED_IMAGE_MESSAGE, DamagedImageError } from "@/offline/pages/damagedImage";
 import type { DisplayNames, JobPayload, JobRow } from "@/offline/storage/rows";
 import { getRetryDelayMs } from "@/rules/retry";
 

@@ -1,7 +1,7 @@
 import type { Receipt } from "@/contract/pages";
 import type { AccountContext } from "@/offline/accountContext";
 import { ApiError } from "@/offline/api";
-import { DamagedImageError } from "@/offline/pages/damagedPages";
+import { DamagedImageError } from "@/offline/pages/damagedImage";
 import type { JobRow } from "@/offline/storage/rows";
 
 /** Resolves once the server has confirmed the job: to the `remoteKey` of a page, else to null. */
