@@ -17,6 +17,7 @@ const STAGING_DIRECTORY_NAME = ".staging";
 const ABANDONED_AFTER_MS = 60 * 60 * 1000;
 const DIRECTORY_OPTIONS = { recursive: true, mode: 0o700 };
 const FILE_MODE = 0o600;
+export const PROBE_FILE_SUFFIX = ".probe";
 
 function isNotFound(error: unknown): boolean {
   return (error as NodeJS.ErrnoException).code === "ENOENT";
@@ -112,7 +113,7 @@ export async function openDiskStorage(rootDirectory: string): Promise<MediaStora
     list: () => listObjects(""),
 
     async checkHealth() {
-      const probePath = path.join(stagingDirectory, randomUUID());
+      const probePath = path.join(stagingDirectory, randomUUID() + PROBE_FILE_SUFFIX);
       await writeFile(probePath, "probe", { flush: true })
         .finally(() => rm(probePath, { force: true }))
         .catch(throwStorageUnavailable);

@@ -4,6 +4,7 @@ import { readdir } from "node:fs/promises";
 import sharp from "sharp";
 
 import type { Factories, SessionOptions } from "@/dev/services/factories";
+import { PROBE_FILE_SUFFIX } from "@/server/storage/diskStorage";
 
 export function computeSha256(bytes: Uint8Array): string {
   return createHash("sha256").update(bytes).digest("hex");
@@ -101,8 +102,9 @@ export async function createTeacherClient(
 
 export type TeacherClient = Awaited<ReturnType<typeof createTeacherClient>>;
 
-/** Counts staged files too. */
+/** Counts staged files too, but not the health probe that any slow request starts. */
 export async function countFiles(directory: string): Promise<number> {
   const entries = await readdir(directory, { recursive: true, withFileTypes: true });
-  return entries.filter((entry) => entry.isFile()).length;
+  return entries.filter((entry) => entry.isFile() && !entry.name.endsWith(PROBE_FILE_SUFFIX))
+    .length;
 }
