@@ -54,7 +54,7 @@ function JobProgress({ job }: { job: JobView }) {
   const label = describeJobs([job]);
   return (
     <View accessible className="flex-row items-center gap-3 pr-1">
-      <AppText size="sm" color="muted" className="min-w-14 shrink">
+      <AppText size="sm" color="muted" className="min-w-16 shrink">
         {label}
       </AppText>
       <View className="flex-1">
