@@ -25,7 +25,7 @@ interface Run {
 }
 
 /** Ink is below this fraction of the paper's level, less a margin for sensor noise. */
-const INK_RATIO = 0.9;
+const INK_RATIO = 0.925;
 const NOISE_LEVELS = 4;
 const PAPER_DECAY_PER_PIXEL = 0.988;
 const MAX_RUN_GAP_PX = 2;

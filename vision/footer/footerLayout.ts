@@ -15,6 +15,11 @@ const END_MARGIN_MM = 2;
 const END_PIXELS_PER_MM = 2;
 const MIN_PAPER_STEP_RATIO = 0.8;
 
+/** The strip beside a line that would hold its next character, even after a space. */
+const NEIGHBOR_STRIP_MM = { gap: 0.75, width: 2.75 };
+const NEIGHBOR_PIXELS_PER_MM = 4;
+const MAX_NEIGHBOR_CONTRAST_RATIO = 0.5;
+
 export function getCenterOffset(view: PageView, line: Box): number {
   return Math.abs((line.left + line.right - view.widthMm) / 2);
 }
@@ -68,4 +73,29 @@ export function hasCoveredEnd(view: PageView, line: Box): boolean {
     getPaperLevel(0, 1) < MIN_PAPER_STEP_RATIO * getPaperLevel(0, span) ||
     getPaperLevel(width - 1, 1) < MIN_PAPER_STEP_RATIO * getPaperLevel(width - span, span)
   );
+}
+
+/**
+ * Whether ink continues past an end of the line. The line finder can miss part of a faded line,
+ * and "Page 55 of 64" would then read as "5 of 64".
+ */
+export function hasInkBeyondEnd(view: PageView, line: Box): boolean {
+  const { data, width, height } = view.renderBox(
+    expandBox(line, NEIGHBOR_STRIP_MM.gap + NEIGHBOR_STRIP_MM.width, 0),
+    NEIGHBOR_PIXELS_PER_MM,
+  );
+  function measureContrast(firstColumn: number, endColumn: number): number {
+    let darkest = 255;
+    let brightest = 0;
+    for (let y = 0; y < height; y++) {
+      for (let x = firstColumn; x < endColumn; x++) {
+        darkest = Math.min(darkest, data[y * width + x]);
+        brightest = Math.max(brightest, data[y * width + x]);
+      }
+    }
+    return brightest - darkest;
+  }
+  const span = NEIGHBOR_STRIP_MM.width * NEIGHBOR_PIXELS_PER_MM;
+  const neighborContrast = Math.max(measureContrast(0, span), measureContrast(width - span, width));
+  return neighborContrast > MAX_NEIGHBOR_CONTRAST_RATIO * measureContrast(span, width - span);
 }

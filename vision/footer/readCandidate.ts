@@ -2,7 +2,12 @@ import { type Box, doBoxesOverlap, expandBox, getHeight, getWidth } from "@/visi
 
 import { TOKENS } from "./classes";
 import type { RegionLayout } from "./findTextLines";
-import { getCenterOffset, hasCoveredEnd, isPageNumberPosition } from "./footerLayout";
+import {
+  getCenterOffset,
+  hasCoveredEnd,
+  hasInkBeyondEnd,
+  isPageNumberPosition,
+} from "./footerLayout";
 import { CROP_PADDING } from "./normalizeLine";
 import { computeNumberConfidence } from "./numberConfidence";
 import type { PageView } from "./pageView";
@@ -38,7 +43,7 @@ const MIN_LABELLED_ASPECT = { label: 0.9, digit: 0.5 };
 
 const MIN_CANDIDATE_TEXT_PROBABILITY = 0.15;
 const MIN_CANDIDATE_PRINT_PROBABILITY = 0.3;
-const MIN_OFF_CENTER_PRINT_PROBABILITY = 0.7;
+const MIN_OFF_CENTER_PRINT_PROBABILITY = 0.6;
 /** Handwriting is rarely centred this exactly, so there the style needs less proof. */
 const EXACT_CENTER_OFFSET_MM = 2;
 const REVERSIBLE_TEXT_PATTERN = /^[-/01689]+$/;
@@ -77,6 +82,7 @@ export function readCandidate(view: PageView, layout: RegionLayout, line: Box): 
       isPrinted &&
       !touchesGraphic &&
       !hasCoveredEnd(view, line) &&
+      !hasInkBeyondEnd(view, line) &&
       isReadingCertain(view, tail, reading, parsed),
     uprightEvidence: isReversible ? "weak" : irreversibleEvidence,
   };
