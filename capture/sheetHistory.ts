@@ -87,8 +87,12 @@ export class SheetHistory {
       const hasGainedPageNo = record.pageNo === null && signature.pageNo !== null;
       if (!hasGainedPageNo) return filedRecord ? "filed" : "discarded";
     }
-    if (!filedRecord) return "new";
-    return this.mayOpenNextBooklet(filedRecord, pageCount) ? "ambiguous" : "filed";
+    if (filedRecord) return this.mayOpenNextBooklet(filedRecord, pageCount) ? "ambiguous" : "filed";
+
+    // One bad outline, as when the booklet is being lifted, makes the same sheet look different.
+    const isUnlikelySuccessor =
+      record !== null && !record.isDiscarded && !this.isOpeningPage(record);
+    return isUnlikelySuccessor && this.mayBeSheetInView(signature) ? "ambiguous" : "new";
   }
 
   resemblesOtherStudentsSheet(signature: SheetSignature, studentId: string): boolean {
@@ -106,7 +110,10 @@ export class SheetHistory {
 
   /** Whether a return to `record`'s page is also how the next booklet would begin. */
   private mayOpenNextBooklet(record: SheetRecord, pageCount: number): boolean {
-    const isOpeningPage = record.pageNo === 1 || record === this.filedRecords[0];
-    return isOpeningPage && (pageCount === 1 || record !== this.filedRecords.at(-1));
+    return this.isOpeningPage(record) && (pageCount === 1 || record !== this.filedRecords.at(-1));
+  }
+
+  private isOpeningPage(record: SheetRecord): boolean {
+    return record.pageNo === 1 || record === this.filedRecords[0];
   }
 }

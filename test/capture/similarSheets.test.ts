@@ -108,3 +108,14 @@ test("after Retake, a sheet whose number could not be read is shot once it can",
 
   expect(rig.listSlots()).toEqual(["ann 1"]);
 });
+
+test("a last page that briefly looks different after Next student is not shot again", async () => {
+  const rig = await startWithPages([1, 2, 3, 4]);
+  rig.workflow.selectStudent("ben");
+
+  await rig.showView(createView("MTH7B2|4|4", { writer: "distorted", offset: 0.05 }), 1400);
+  await rig.showView(createView("MTH7B2|1|4", { writer: "ben" }));
+
+  expect(rig.listPendingShots()).toEqual([]);
+  expect(rig.listSlots().at(-1)).toBe("ben 1");
+});
