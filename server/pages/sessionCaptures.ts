@@ -11,6 +11,14 @@ export interface SessionCapture extends CaptureRow {
   isChecked: boolean;
 }
 
+export function listPageMarks(db: Database, sessionIds: string[]) {
+  return db
+    .selectFrom("pageMarks")
+    .select(["sessionId", "captureId", "mark"])
+    .where("sessionId", "in", sessionIds)
+    .execute();
+}
+
 /**
  * A capture is inactive if any capture of its session supersedes it, or if it is set aside. These
  * are set unions, so the order of arrival does not matter, and an id may precede its capture.
@@ -42,11 +50,7 @@ export async function listSessionCaptures(
     .orderBy("receivedAt")
     .orderBy("id")
     .execute();
-  const marks = await db
-    .selectFrom("pageMarks")
-    .select(["captureId", "mark"])
-    .where("sessionId", "=", sessionId)
-    .execute();
+  const marks = await listPageMarks(db, [sessionId]);
 
   const { inactiveIds, setAsideIds, checkedIds } = deriveCaptureSets(captures, marks);
   return captures.map((capture) => ({

@@ -6,7 +6,7 @@ import { deriveProgress } from "@/rules/status";
 import { groupBy } from "@/server/collections";
 import type { Database } from "@/server/db/tables";
 import { toRemotePage } from "@/server/pages/remotePage";
-import { deriveCaptureSets } from "@/server/pages/sessionCaptures";
+import { deriveCaptureSets, listPageMarks } from "@/server/pages/sessionCaptures";
 
 import type { SessionRoster } from "./sessionRosters";
 
@@ -72,11 +72,7 @@ export async function loadRemoteSessions(
 
   const sessionIds = rosters.map(({ id }) => id);
   const captures = await listCaptures(db, sessionIds);
-  const marks = await db
-    .selectFrom("pageMarks")
-    .select(["sessionId", "captureId", "mark"])
-    .where("sessionId", "in", sessionIds)
-    .execute();
+  const marks = await listPageMarks(db, sessionIds);
 
   const capturesBySession = groupBy(captures, ({ sessionId }) => sessionId);
   const marksBySession = groupBy(marks, ({ sessionId }) => sessionId);

@@ -5,6 +5,7 @@ import { listStaleBooklets } from "@/server/office/printing/bookletStore";
 import type { Session } from "@/server/office/sessions/sessionQueries";
 import {
   deriveCaptureSets,
+  listPageMarks,
   listSessionCaptures,
   type SessionCapture,
 } from "@/server/pages/sessionCaptures";
@@ -116,11 +117,7 @@ export async function summariseSessions(office: Office, sessions: readonly Sessi
     .where("schoolId", "=", schoolId)
     .where("sessionId", "in", sessionIds)
     .execute();
-  const marks = await db
-    .selectFrom("pageMarks")
-    .select(["sessionId", "captureId", "mark"])
-    .where("sessionId", "in", sessionIds)
-    .execute();
+  const marks = await listPageMarks(db, sessionIds);
   const capturesBySession = groupBy(captures, ({ sessionId }) => sessionId);
   const marksBySession = groupBy(marks, ({ sessionId }) => sessionId);
 
